@@ -1,0 +1,47 @@
+-- Up Migration
+
+CREATE TABLE collections (
+  org_id uuid NOT NULL,
+  id uuid NOT NULL,
+  site_id uuid NOT NULL,
+  farmer_id uuid NOT NULL,
+  date date NOT NULL,
+  shift text NOT NULL CHECK (shift IN ('morning', 'evening')),
+  milk_type text NOT NULL CHECK (milk_type IN ('cow', 'buffalo', 'mixed')),
+  litres numeric(6, 3) NOT NULL,
+  fat numeric(3, 1),
+  snf numeric(3, 1),
+  clr numeric(3, 1),
+  water_pct numeric(4, 1),
+  source text NOT NULL CHECK (source IN ('device', 'manual')),
+  chart_id uuid,
+  rate numeric(7, 2) NOT NULL,
+  amount numeric(12, 2) NOT NULL,
+  status text NOT NULL CHECK (status IN ('accepted', 'rejected', 'paid', 'voided')),
+  reject_reason text,
+  is_override boolean NOT NULL DEFAULT false,
+  edit_count integer NOT NULL DEFAULT 0,
+  operator_id uuid NOT NULL,
+  -- The cycle whose receipt lists this paid or rejected collection.
+  cycle_id uuid,
+  created_at timestamptz(3) NOT NULL,
+  CHECK (status <> 'paid' OR cycle_id IS NOT NULL),
+  PRIMARY KEY (org_id, id),
+  FOREIGN KEY (org_id, site_id) REFERENCES sites,
+  FOREIGN KEY (org_id, farmer_id) REFERENCES farmers,
+  FOREIGN KEY (org_id, chart_id) REFERENCES rate_charts,
+  FOREIGN KEY (org_id, operator_id) REFERENCES users (org_id, id),
+  FOREIGN KEY (org_id, cycle_id) REFERENCES cycles
+);
+CREATE UNIQUE INDEX collections_one_entry_key ON collections (org_id, farmer_id, date, shift)
+  WHERE status IN ('accepted', 'paid') AND NOT is_override;
+CREATE INDEX collections_date_index ON collections (org_id, date, created_at, id);
+CREATE INDEX collections_site_index ON collections (org_id, site_id, date, shift);
+CREATE INDEX collections_farmer_index ON collections (org_id, farmer_id, date);
+
+-- Idempotency keys of applied updates and voids.
+CREATE TABLE applied_operations (
+  org_id uuid NOT NULL REFERENCES organisations,
+  id uuid NOT NULL,
+  PRIMARY KEY (org_id, id)
+);

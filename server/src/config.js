@@ -1,0 +1,64 @@
+import { isSupportedCountry } from "libphonenumber-js";
+import { z } from "zod";
+
+const ENCRYPTION_KEY_BYTES = 32;
+
+const encryptionKeySchema = z
+  .base64()
+  .transform((text) => Buffer.from(text, "base64"))
+  .refine((key) => key.length === ENCRYPTION_KEY_BYTES, {
+    error: ({ input }) => `must decode to ${ENCRYPTION_KEY_BYTES} bytes, got ${input.length}`,
+  });
+
+/** Express distinguishes a boolean, a hop count and a list of subnets by type. */
+function parseTrustProxy(text) {
+  return /^(true|false|\d+)$/.test(text) ? JSON.parse(text) : text;
+}
+
+const webhookUrlSchema = z.url({ protocol: /^https?$/ }).optional();
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
+  TOKEN_SECRET: z.string().min(32, "must have at least 32 characters"),
+  ENCRYPTION_KEYS: z
+    .string()
+    .transform((text) => text.split(",").map((key) => key.trim()))
+    .pipe(z.array(encryptionKeySchema)),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes("@"),
+  SMS_WEBHOOK_URL: webhookUrlSchema,
+  PUSH_WEBHOOK_URL: webhookUrlSchema,
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  TRUST_PROXY: z.string().default("loopback").transform(parseTrustProxy),
+  DEFAULT_PHONE_COUNTRY: z
+    .string()
+    .refine((code) => isSupportedCountry(code), "must be an ISO 3166 country code")
+    .default("IN"),
+});
+
+/** @throws {Error} naming each missing or invalid variable. An empty variable counts as unset. */
+export function readConfig(environment) {
+  const setVariables = Object.entries(environment).filter(([, value]) => value !== "");
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(setVariables), {
+    error: ({ input }) => (input === undefined ? "is required" : undefined),
+  });
+  if (error) {
+    throw new Error(
+      error.issues.map(({ path, message }) => `${z.core.toDotPath(path)} ${message}`).join("; "),
+    );
+  }
+  return {
+    databaseUrl: data.DATABASE_URL,
+    tokenSecret: data.TOKEN_SECRET,
+    encryptionKeys: data.ENCRYPTION_KEYS,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    smsWebhookUrl: data.SMS_WEBHOOK_URL,
+    pushWebhookUrl: data.PUSH_WEBHOOK_URL,
+    host: data.HOST,
+    port: data.PORT,
+    trustProxy: data.TRUST_PROXY,
+    defaultPhoneCountry: data.DEFAULT_PHONE_COUNTRY,
+  };
+}

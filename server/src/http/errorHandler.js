@@ -1,0 +1,43 @@
+import { RuleError } from "@doodhbahi/domain/errors";
+import { ApiError } from "./errors.js";
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+/** Returns the ApiError for a failure that the caller caused, or null for any other failure. */
+export function convertToApiError(error) {
+  if (error instanceof ApiError) return error;
+  if (error instanceof RuleError) return new ApiError(422, error.code, error.message);
+  if (error.type === "entity.too.large") {
+    return new ApiError(
+      413,
+      "too_large",
+      `body exceeds the limit of ${error.limit / BYTES_PER_MEGABYTE} MB`,
+    );
+  }
+  // Express and its body parser set a 4xx status on a malformed body or URL.
+  if (error.status >= 400 && error.status < 500) {
+    return new ApiError(
+      400,
+      "invalid_input",
+      error.type === "entity.parse.failed" ? "body: must be valid JSON" : error.message,
+    );
+  }
+  return null;
+}
+
+export function handleUnknownRoute(request) {
+  throw new ApiError(404, "not_found", `No route for ${request.method} ${request.path}`);
+}
+
+export function createErrorHandler(logger) {
+  // Express recognises an error handler by its four parameters.
+  return function handleError(error, request, response, _next) {
+    let apiError = convertToApiError(error);
+    if (!apiError) {
+      logger.error({ err: error }, "Request failed");
+      apiError = new ApiError(500, "server_error", "Internal server error");
+    }
+    if (response.headersSent) response.destroy();
+    else response.status(apiError.status).json({ error: apiError });
+  };
+}

@@ -1,0 +1,33 @@
+export class ApiError extends Error {
+  /** @param fields optional map of field name to validation code */
+  constructor(status, code, message, fields) {
+    super(message);
+    this.name = "ApiError";
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}
+
+export function createFieldError(field, validationCode, message) {
+  return new ApiError(400, "invalid_input", `${field}: ${message}`, { [field]: validationCode });
+}
+
+/** Returns `record`, or throws 404 if it is undefined. */
+export function requireRecord(record, recordType, id) {
+  if (!record) throw new ApiError(404, "not_found", `${recordType} ${id} not found`);
+  return record;
+}
+
+/** Awaits `queryPromise`, and throws `createError()` if it violates the named `constraint`. */
+export async function mapConstraintError(queryPromise, constraint, createError) {
+  try {
+    return await queryPromise;
+  } catch (error) {
+    throw error.constraint === constraint ? createError() : error;
+  }
+}

@@ -1,0 +1,40 @@
+import { once } from "node:events";
+import { createApp } from "./app.js";
+import { systemClock } from "./clock.js";
+import { readConfig } from "./config.js";
+import { runMigrations } from "./db/migrate.js";
+import { createPool } from "./db/pool.js";
+import { createCodeDeliveryGateway } from "./gateways/codeDelivery.js";
+import { createLogger } from "./logger.js";
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
+const logger = createLogger();
+
+async function startServer() {
+  const config = readConfig(process.env);
+  await runMigrations(config.databaseUrl, logger);
+  const pool = createPool(config.databaseUrl, logger);
+  const gateways = { codeDelivery: createCodeDeliveryGateway(config) };
+  const context = { pool, config, gateways, clock: systemClock, logger };
+
+  const server = createApp(context).listen(config.port, config.host);
+  await once(server, "listening");
+  logger.info({ host: config.host, port: server.address().port }, "Server listening");
+
+  async function stopServer(signal) {
+    logger.info({ signal }, "Server stopping");
+    setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+    await once(server.close(), "close");
+    await pool.end();
+  }
+  process.once("SIGTERM", stopServer);
+  process.once("SIGINT", stopServer);
+}
+
+try {
+  await startServer();
+} catch (error) {
+  logger.fatal({ err: error }, `Server failed to start: ${error.message}`);
+  process.exit(1);
+}

@@ -1,0 +1,114 @@
+// A batch reads what its operations need under the site lock, applies them in memory and in order,
+// and then writes all changes with a fixed number of statements.
+import { getFarmerShiftKey, isAcceptedOrPaid } from "@doodhbahi/domain/collectionRules";
+import { addDaysToDate } from "@doodhbahi/domain/dates";
+import { getToday } from "../../clock.js";
+import { lockSites } from "../../db/lockSites.js";
+import { insertAuditEvents } from "../audit/queries.js";
+import { insertNotifications } from "../notifications/queries.js";
+import { selectPricingCharts } from "../rateCharts/queries.js";
+import { refreshShiftSummaries } from "../shiftSummaries/queries.js";
+import { selectSitesWithAncestors } from "../sites/queries.js";
+import { buildAuditEvent, buildNotification, isAudited } from "./events.js";
+import * as queries from "./queries.js";
+
+function indexById(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+function listDistinct(records, field) {
+  return [...new Set(records.flatMap((record) => record[field] ?? []))];
+}
+
+function storeCollection(state, collection) {
+  state.collectionsById.set(collection.id, collection);
+  const key = getFarmerShiftKey(collection);
+  const acceptedIds = state.acceptedIdsByFarmerShift.get(key) ?? new Set();
+  if (isAcceptedOrPaid(collection)) acceptedIds.add(collection.id);
+  else acceptedIds.delete(collection.id);
+  state.acceptedIdsByFarmerShift.set(key, acceptedIds);
+}
+
+export async function loadBatchState(client, scope, clock, operations) {
+  // A collection's site, farmer, date and shift never change, so they can be read before the lock.
+  const corrections = operations.filter((operation) => !operation.site_id);
+  const correctedKeys = await queries.selectCollectionKeys(
+    client,
+    scope,
+    listDistinct(corrections, "id"),
+  );
+  const keys = [...operations.filter((operation) => operation.site_id), ...correctedKeys];
+
+  const lockedSiteIds = await lockSites(client, scope, listDistinct(keys, "site_id"));
+  const sites = await selectSitesWithAncestors(client, scope, lockedSiteIds);
+  const state = {
+    client,
+    scope,
+    now: clock.now(),
+    latestDate: addDaysToDate(getToday(clock, scope.timeZone), 1),
+    sitesById: indexById(sites),
+    farmersById: indexById(
+      await queries.selectBatchFarmers(client, scope, listDistinct(keys, "farmer_id")),
+    ),
+    charts: await selectPricingCharts(
+      client,
+      scope,
+      listDistinct(sites, "id"),
+      listDistinct(operations, "chart_id"),
+    ),
+    appliedOperationIds: new Set(
+      await queries.selectAppliedOperationIds(
+        client,
+        scope,
+        listDistinct(operations, "operation_id"),
+      ),
+    ),
+    collectionsById: new Map(),
+    acceptedIdsByFarmerShift: new Map(),
+    changes: [],
+  };
+  for (const collection of await queries.selectRelatedCollections(client, scope, keys)) {
+    storeCollection(state, collection);
+  }
+  return state;
+}
+
+/** Records that `operation` produced `collection`, for later operations and for saveBatchState. */
+export function recordChange(state, operation, collection) {
+  state.changes.push({ operation, previous: state.collectionsById.get(collection.id), collection });
+  if (operation.operation_id) state.appliedOperationIds.add(operation.operation_id);
+  storeCollection(state, collection);
+}
+
+export async function saveBatchState({ client, scope, changes, collectionsById, farmersById }) {
+  const createdIds = new Set(
+    changes.filter(({ previous }) => !previous).map(({ collection }) => collection.id),
+  );
+  const operations = changes.map(({ operation }) => operation);
+  const collections = listDistinct(operations, "id").map((id) => collectionsById.get(id));
+  const updated = collections.filter(({ id }) => !createdIds.has(id));
+
+  // collections_one_entry_key is checked row by row, so rows leave that index before others enter.
+  await queries.updateCollections(
+    client,
+    scope,
+    updated.filter((row) => !isAcceptedOrPaid(row)),
+  );
+  await queries.updateCollections(client, scope, updated.filter(isAcceptedOrPaid));
+  await queries.insertCollections(
+    client,
+    scope,
+    collections.filter(({ id }) => createdIds.has(id)),
+  );
+
+  await queries.insertAppliedOperationIds(client, scope, listDistinct(operations, "operation_id"));
+  await refreshShiftSummaries(client, scope, collections);
+  await insertAuditEvents(client, scope, changes.filter(isAudited).map(buildAuditEvent));
+  await insertNotifications(
+    client,
+    scope,
+    changes.map((change) =>
+      buildNotification(change, farmersById.get(change.collection.farmer_id)),
+    ),
+  );
+}

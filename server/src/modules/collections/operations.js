@@ -1,0 +1,157 @@
+import { findCorrectionErrorCode, getFarmerShiftKey } from "@doodhbahi/domain/collectionRules";
+import { AUTO_REJECT_REASONS } from "@doodhbahi/domain/pricing";
+import { measurementsSchema } from "@doodhbahi/domain/schemas/collections";
+import { ApiError, createFieldError, requireRecord } from "../../http/errors.js";
+import { assertRole, assertSiteAccess, requireRecordInScope } from "../../http/scope.js";
+import { parseInput } from "../../http/validation.js";
+import { recordChange } from "./batchState.js";
+import { calculatePrice } from "./pricing.js";
+
+const CORRECTION_ERRORS = {
+  collection_paid: { status: 409, message: "is on a finalised receipt" },
+  collection_voided: { status: 409, message: "is voided" },
+  not_own_collection: { status: 403, message: "was recorded by another user" },
+  correction_expired: {
+    status: 403,
+    message: "was recorded more than 24 hours before the correction",
+  },
+};
+
+/** Returns the phone's `timestamp`, capped at `now` in case the phone's clock is ahead. */
+function resolveTimestamp(timestamp, now) {
+  return timestamp ? new Date(Math.min(Date.parse(timestamp), now)) : now;
+}
+
+/** Returns whether `collection` overrides the one-entry rule, or throws 409 if it may not. */
+function resolveDuplicate(state, collection, operation) {
+  const acceptedIds = state.acceptedIdsByFarmerShift.get(getFarmerShiftKey(collection));
+  if (collection.status !== "accepted" || !acceptedIds?.size) return false;
+  if (operation.is_override) return true;
+  throw new ApiError(
+    409,
+    "duplicate_collection",
+    `The farmer already has an accepted ${collection.shift} collection on ${collection.date}`,
+  );
+}
+
+function getDeliveringFarmer(state, { site_id, farmer_id, is_override }) {
+  const site = requireRecord(state.sitesById.get(site_id), "site", site_id);
+  assertSiteAccess(state.scope, site_id);
+  const farmer = state.farmersById.get(farmer_id);
+  if (farmer?.site_id !== site_id)
+    throw new ApiError(404, "not_found", `farmer ${farmer_id} not found at site ${site_id}`);
+  if (!site.active && !is_override)
+    throw new ApiError(409, "site_inactive", `site ${site_id} is inactive`);
+  if (!farmer.active && !is_override)
+    throw new ApiError(409, "farmer_inactive", `farmer ${farmer_id} is inactive`);
+  return farmer;
+}
+
+async function buildNewCollection(state, operation) {
+  const farmer = getDeliveringFarmer(state, operation);
+  if (operation.date > state.latestDate) {
+    throw createFieldError(
+      "date",
+      "future_date",
+      `must not be after ${state.latestDate}, got ${operation.date}`,
+    );
+  }
+  const collection = {
+    id: operation.id,
+    org_id: state.scope.orgId,
+    site_id: operation.site_id,
+    farmer_id: operation.farmer_id,
+    date: operation.date,
+    shift: operation.shift,
+    milk_type: operation.milk_type ?? farmer.milk_type,
+    litres: operation.litres,
+    fat: operation.fat ?? null,
+    snf: operation.snf ?? null,
+    clr: operation.clr ?? null,
+    water_pct: operation.water_pct ?? null,
+    source: operation.source,
+    reject_reason: operation.reject_reason,
+    edit_count: 0,
+    operator_id: state.scope.userId,
+    cycle_id: null,
+    created_at: resolveTimestamp(operation.created_at, state.now),
+  };
+  Object.assign(collection, await calculatePrice(state, collection, operation.chart_id));
+  collection.is_override = resolveDuplicate(state, collection, operation);
+  return collection;
+}
+
+async function buildUpdatedCollection(state, stored, operation) {
+  const isChanged = (field) => operation[field] !== undefined && operation[field] !== stored[field];
+  const isQualityChanged = ["fat", "snf", "clr", "water_pct"].some(isChanged);
+  // Corrected quality values are checked again; a manual rejection stays until it is cleared.
+  const isRechecked = isQualityChanged && AUTO_REJECT_REASONS.includes(stored.reject_reason);
+  const collection = {
+    ...stored,
+    ...parseInput(measurementsSchema, {
+      ...stored,
+      reject_reason: isRechecked ? null : stored.reject_reason,
+      ...operation,
+    }),
+    source: isQualityChanged || isChanged("litres") ? "manual" : stored.source,
+    edit_count: stored.edit_count + 1,
+  };
+  Object.assign(collection, await calculatePrice(state, collection, stored.chart_id));
+  if (stored.status === "rejected")
+    collection.is_override = resolveDuplicate(state, collection, operation);
+  return collection;
+}
+
+async function applyCreation(state, operation) {
+  const stored = state.collectionsById.get(operation.id);
+  if (stored) {
+    assertSiteAccess(state.scope, stored.site_id);
+    if (getFarmerShiftKey(stored) !== getFarmerShiftKey(operation)) {
+      throw new ApiError(
+        409,
+        "id_conflict",
+        `id ${operation.id} belongs to another farmer, date or shift`,
+      );
+    }
+    return { collection: stored, isReplay: true };
+  }
+  return { collection: await buildNewCollection(state, operation), isReplay: false };
+}
+
+async function applyCorrection(state, operation) {
+  const { scope, now } = state;
+  const stored = requireRecordInScope(
+    scope,
+    state.collectionsById.get(operation.id),
+    "collection",
+    operation.id,
+  );
+  if (state.appliedOperationIds.has(operation.operation_id))
+    return { collection: stored, isReplay: true };
+
+  const errorCode = findCorrectionErrorCode(
+    stored,
+    { id: scope.userId, role: scope.role },
+    resolveTimestamp(operation.performed_at, now),
+  );
+  if (errorCode) {
+    const { status, message } = CORRECTION_ERRORS[errorCode];
+    throw new ApiError(status, errorCode, `collection ${stored.id} ${message}`);
+  }
+  const collection =
+    operation.operation === "void"
+      ? { ...stored, status: "voided" }
+      : await buildUpdatedCollection(state, stored, operation);
+  return { collection, isReplay: false };
+}
+
+/** Applies `operation` to the batch `state`. A refusal throws and leaves `state` unchanged. */
+export async function applyOperation(state, operation) {
+  if (operation.is_override) assertRole(state.scope, "admin");
+  const isCorrection = operation.operation === "update" || operation.operation === "void";
+  const result = isCorrection
+    ? await applyCorrection(state, operation)
+    : await applyCreation(state, operation);
+  if (!result.isReplay) recordChange(state, operation, result.collection);
+  return result;
+}

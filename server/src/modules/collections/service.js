@@ -1,0 +1,51 @@
+import { operationSchema } from "@doodhbahi/domain/schemas/collections";
+import { runInTransaction } from "../../db/transaction.js";
+import { convertToApiError } from "../../http/errorHandler.js";
+import { parseInput } from "../../http/validation.js";
+import { loadBatchState, saveBatchState } from "./batchState.js";
+import { applyOperation } from "./operations.js";
+
+/** Returns `{ error }` for a refusal of one operation, and rethrows any other failure. */
+function convertToRefusal(error) {
+  const apiError = convertToApiError(error);
+  if (!apiError) throw error;
+  return { error: apiError };
+}
+
+/** Returns a Map from each of `operations` to `{ collection, isReplay }` or `{ error }`. */
+function applyOperations({ pool, clock }, scope, operations) {
+  return runInTransaction(pool, async (client) => {
+    const state = await loadBatchState(client, scope, clock, operations);
+    const results = new Map();
+    for (const operation of operations) {
+      results.set(operation, await applyOperation(state, operation).catch(convertToRefusal));
+    }
+    await saveBatchState(state);
+    return results;
+  });
+}
+
+export async function applySingleOperation(context, scope, operation) {
+  const result = (await applyOperations(context, scope, [operation])).get(operation);
+  if (result.error) throw result.error;
+  return result;
+}
+
+function parseItem(item) {
+  try {
+    return { operation: parseInput(operationSchema, item) };
+  } catch (error) {
+    return convertToRefusal(error);
+  }
+}
+
+/** Validates and applies `items` in order. A refused item does not affect the others. */
+export async function applyBatch(context, scope, items) {
+  const parsedItems = items.map(parseItem);
+  const operations = parsedItems.flatMap(({ operation }) => operation ?? []);
+  const results = await applyOperations(context, scope, operations);
+  return parsedItems.map((parsedItem, index) => {
+    const { collection, error } = results.get(parsedItem.operation) ?? parsedItem;
+    return { id: items[index]?.id ?? null, collection, error };
+  });
+}
