@@ -1,12 +1,11 @@
 /** Records messages in `sentMessages` and passes each to `onMessage`. */
-export function createFakeCodeDeliveryGateway({ onMessage } = {}) {
+export function createFakeCodeDeliveryGateway({ isSmsEnabled = true, onMessage } = {}) {
   const sentMessages = [];
-  return {
-    sentMessages,
-    async sendEmail({ email, text }) {
-      const message = { destination: email, text };
-      sentMessages.push(message);
-      onMessage?.(message);
-    },
-  };
+
+  async function recordMessage({ email, phone, text }) {
+    const message = { destination: email ?? phone, text };
+    sentMessages.push(message);
+    onMessage?.(message);
+  }
+  return { isSmsEnabled, sentMessages, sendEmail: recordMessage, sendSms: recordMessage };
 }

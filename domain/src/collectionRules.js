@@ -1,3 +1,6 @@
+import { AUTO_REJECT_REASONS } from "./pricing.js";
+
+const QUALITY_FIELDS = ["fat", "snf", "clr", "water_pct"];
 const OPERATOR_CORRECTION_WINDOW_MS = 24 * 60 * 60 * 1000;
 
 /** Returns the key under which a farmer may have one accepted collection. */
@@ -18,4 +21,26 @@ export function findCorrectionErrorCode(collection, user, performedAt) {
   if (collection.operator_id !== user.id) return "not_own_collection";
   const ageMs = new Date(performedAt) - new Date(collection.created_at);
   return ageMs > OPERATOR_CORRECTION_WINDOW_MS ? "correction_expired" : null;
+}
+
+export function isCorrection({ operation }) {
+  return operation === "update" || operation === "void";
+}
+
+/** Returns `stored` with the measurements of `update`. The result needs to be priced again. */
+export function mergeUpdate(stored, update) {
+  const changedFields = ["litres", ...QUALITY_FIELDS].filter(
+    (field) => update[field] !== undefined && update[field] !== stored[field],
+  );
+  // Corrected quality values are checked again; a manual rejection stays until it is cleared.
+  const isRechecked =
+    AUTO_REJECT_REASONS.includes(stored.reject_reason) &&
+    changedFields.some((field) => QUALITY_FIELDS.includes(field));
+  const keptRejectReason = isRechecked ? null : stored.reject_reason;
+  return {
+    ...stored,
+    ...Object.fromEntries(changedFields.map((field) => [field, update[field]])),
+    reject_reason: update.reject_reason === undefined ? keptRejectReason : update.reject_reason,
+    source: changedFields.length > 0 ? "manual" : stored.source,
+  };
 }

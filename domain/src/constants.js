@@ -1,10 +1,20 @@
-export const ROLES = ["admin", "operator", "processor", "farmer"];
+export const STAFF_ROLES = ["admin", "operator", "processor"];
 export const LANGUAGES = ["en", "hi", "mr", "gu"];
 export const SITE_TYPES = ["vlcc", "bmc", "chilling", "plant"];
 export const MILK_TYPES = ["cow", "buffalo", "mixed"];
 export const SHIFTS = ["morning", "evening"];
 export const COLLECTION_STATUSES = ["accepted", "rejected", "paid", "voided"];
 export const CYCLE_TYPES = ["d10", "d15", "monthly"];
+export const CYCLE_STATUSES = ["draft", "finalised"];
+export const AUDITED_RECORD_TYPES = [
+  "user",
+  "farmer",
+  "rate_chart",
+  "collection",
+  "cycle",
+  "ledger_entry",
+  "payout",
+];
 
 /** Decimal scale and inclusive input limits of each measurement. */
 export const MEASUREMENTS = {

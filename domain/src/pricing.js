@@ -57,7 +57,7 @@ export function findRateCell(cells, quality) {
   )?.cell;
 }
 
-function findAutoRejectReason(chart, { fat, snf, water_pct }) {
+export function findAutoRejectReason(chart, { fat, snf, water_pct }) {
   if (Number(fat) < Number(chart.min_fat)) return "low_fat";
   if (Number(snf) < Number(chart.min_snf)) return "low_snf";
   if (Number(water_pct ?? 0) > Number(chart.max_water_pct)) return "high_water";
@@ -104,4 +104,14 @@ export function priceCollection(collection, chart) {
     rate: cell.rate,
     amount: calculateAmount(collection.litres, cell.rate),
   };
+}
+
+/** Returns the price of `collection` if `chart` accepts it, and otherwise null. */
+export function findAcceptedPrice(collection, chart) {
+  const isAccepted =
+    chart &&
+    !collection.reject_reason &&
+    !findAutoRejectReason(chart, collection) &&
+    findRateCell(chart.cells, collection);
+  return isAccepted ? priceCollection(collection, chart) : null;
 }

@@ -38,10 +38,15 @@ CREATE TABLE sessions (
 CREATE INDEX sessions_user_index ON sessions (user_id);
 
 CREATE TABLE sign_in_codes (
-  destination text PRIMARY KEY,
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- An email address or an E.164 phone number.
+  destination text NOT NULL,
+  -- Set for a code issued in person, which opens only this account.
+  user_id uuid REFERENCES users ON DELETE CASCADE,
   code_hmac text NOT NULL,
   expires_at timestamptz(3) NOT NULL,
-  attempt_count integer NOT NULL DEFAULT 0
+  wrong_attempt_count integer NOT NULL DEFAULT 0,
+  UNIQUE NULLS NOT DISTINCT (destination, user_id)
 );
 
 -- The layout that rate-limiter-flexible's PostgreSQL store requires.
@@ -57,6 +62,8 @@ CREATE TABLE audit_events (
   user_id uuid NOT NULL,
   record_type text NOT NULL,
   record_id uuid NOT NULL,
+  -- The record's name at the time of the event, which outlives its deletion.
+  record_name text,
   action text NOT NULL,
   old_values jsonb,
   new_values jsonb,

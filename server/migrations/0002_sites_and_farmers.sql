@@ -11,15 +11,20 @@ CREATE TABLE sites (
   lng numeric(9, 6),
   active boolean NOT NULL DEFAULT true,
   last_synced_at timestamptz(3),
+  -- Set while unpaid collections from this date on may hold the price of an outdated chart.
+  reprice_from date,
   PRIMARY KEY (org_id, id),
   FOREIGN KEY (org_id, parent_id) REFERENCES sites
 );
 CREATE UNIQUE INDEX sites_code_key ON sites (org_id, lower(code));
+CREATE INDEX sites_parent_index ON sites (org_id, parent_id);
 
 CREATE TABLE farmers (
   org_id uuid NOT NULL,
   id uuid NOT NULL,
   site_id uuid NOT NULL,
+  -- An offline phone at one of these sites may still hold collections of this farmer.
+  former_site_ids uuid[] NOT NULL DEFAULT '{}',
   -- The user row holds the farmer's phone and language.
   user_id uuid NOT NULL,
   code text NOT NULL,
@@ -41,3 +46,5 @@ CREATE TABLE farmers (
   FOREIGN KEY (org_id, site_id) REFERENCES sites,
   FOREIGN KEY (org_id, user_id) REFERENCES users (org_id, id)
 );
+CREATE INDEX farmers_bank_account_index ON farmers (org_id, bank_account_masked)
+  WHERE bank_account_masked IS NOT NULL;

@@ -19,7 +19,10 @@ CREATE TABLE collections (
   amount numeric(12, 2) NOT NULL,
   status text NOT NULL CHECK (status IN ('accepted', 'rejected', 'paid', 'voided')),
   reject_reason text,
+  -- An admin let this collection or its correction pass a rule.
   is_override boolean NOT NULL DEFAULT false,
+  -- The rule that the admin let it pass is one entry per farmer, date and shift.
+  is_second_entry boolean NOT NULL DEFAULT false CHECK (is_override OR NOT is_second_entry),
   edit_count integer NOT NULL DEFAULT 0,
   operator_id uuid NOT NULL,
   -- The cycle whose receipt lists this paid or rejected collection.
@@ -34,10 +37,15 @@ CREATE TABLE collections (
   FOREIGN KEY (org_id, cycle_id) REFERENCES cycles
 );
 CREATE UNIQUE INDEX collections_one_entry_key ON collections (org_id, farmer_id, date, shift)
-  WHERE status IN ('accepted', 'paid') AND NOT is_override;
+  WHERE status IN ('accepted', 'paid') AND NOT is_second_entry;
 CREATE INDEX collections_date_index ON collections (org_id, date, created_at, id);
 CREATE INDEX collections_site_index ON collections (org_id, site_id, date, shift);
 CREATE INDEX collections_farmer_index ON collections (org_id, farmer_id, date);
+
+-- Covers the rejection report and the history of these two rare statuses.
+CREATE INDEX collections_unaccepted_index ON collections (org_id, status, date)
+  INCLUDE (site_id, shift, farmer_id, reject_reason, litres)
+  WHERE status IN ('rejected', 'voided');
 
 -- Idempotency keys of applied updates and voids.
 CREATE TABLE applied_operations (

@@ -6,6 +6,7 @@ import { runMigrations } from "./db/migrate.js";
 import { createPool } from "./db/pool.js";
 import { createCodeDeliveryGateway } from "./gateways/codeDelivery.js";
 import { createLogger } from "./logger.js";
+import { verifyEncryptionKeys } from "./modules/encryption/service.js";
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
@@ -18,6 +19,7 @@ async function startServer() {
   const gateways = { codeDelivery: createCodeDeliveryGateway(config) };
   const context = { pool, config, gateways, clock: systemClock, logger };
 
+  await verifyEncryptionKeys(context);
   const server = createApp(context).listen(config.port, config.host);
   await once(server, "listening");
   logger.info({ host: config.host, port: server.address().port }, "Server listening");

@@ -88,9 +88,11 @@ export const dateSchema = z.iso
 export const timestampSchema = z.iso
   .datetime({ offset: true })
   .refine(
-    (timestamp) => Date.parse(timestamp) >= 0,
-    describeCheck("invalid", "must not be before 1970"),
-  );
+    (timestamp) => Date.parse(timestamp) >= 0 && timestamp < "9999",
+    describeCheck("invalid", "must be in the years 1970 to 9998"),
+  )
+  // PostgreSQL refuses some valid UTC offsets, so the output is always in UTC.
+  .transform((timestamp) => new Date(timestamp).toISOString());
 
 /** Checks the form only. The server validates the number against its country's numbering plan. */
 export const phoneSchema = z
@@ -105,3 +107,4 @@ export const phoneSchema = z
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const nameSchema = createTextSchema(100);
 export const reasonSchema = createTextSchema(300);
+export const searchSchema = makeOptional(createTextSchema(100));

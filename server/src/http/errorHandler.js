@@ -1,10 +1,11 @@
 import { RuleError } from "@doodhbahi/domain/errors";
+import { isDatabaseUnavailable } from "../db/pool.js";
 import { ApiError } from "./errors.js";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /** Returns the ApiError for a failure that the caller caused, or null for any other failure. */
-export function convertToApiError(error) {
+function convertToApiError(error) {
   if (error instanceof ApiError) return error;
   if (error instanceof RuleError) return new ApiError(422, error.code, error.message);
   if (error.type === "entity.too.large") {
@@ -25,6 +26,13 @@ export function convertToApiError(error) {
   return null;
 }
 
+/** Returns `{ error }` for the refusal of one item of a batch, and rethrows any other failure. */
+export function convertToRefusal(error) {
+  const apiError = convertToApiError(error);
+  if (!apiError) throw error;
+  return { error: apiError };
+}
+
 export function handleUnknownRoute(request) {
   throw new ApiError(404, "not_found", `No route for ${request.method} ${request.path}`);
 }
@@ -35,7 +43,9 @@ export function createErrorHandler(logger) {
     let apiError = convertToApiError(error);
     if (!apiError) {
       logger.error({ err: error }, "Request failed");
-      apiError = new ApiError(500, "server_error", "Internal server error");
+      apiError = isDatabaseUnavailable(error)
+        ? new ApiError(503, "unavailable", "The database is unavailable")
+        : new ApiError(500, "server_error", "Internal server error");
     }
     if (response.headersSent) response.destroy();
     else response.status(apiError.status).json({ error: apiError });

@@ -1,3 +1,5 @@
+const FOREIGN_KEY_VIOLATION = "23503";
+
 export class ApiError extends Error {
   /** @param fields optional map of field name to validation code */
   constructor(status, code, message, fields) {
@@ -30,4 +32,22 @@ export async function mapConstraintError(queryPromise, constraint, createError) 
   } catch (error) {
     throw error.constraint === constraint ? createError() : error;
   }
+}
+
+/** Awaits a DELETE, and throws 409 with `code` if other rows still reference the record. */
+export async function mapReferenceError(queryPromise, code) {
+  try {
+    return await queryPromise;
+  } catch (error) {
+    if (error.code !== FOREIGN_KEY_VIOLATION) throw error;
+    throw new ApiError(
+      409,
+      code,
+      `The record is referenced by ${error.table}; deactivate it instead`,
+    );
+  }
+}
+
+export function createDuplicateCodeError() {
+  return new ApiError(409, "duplicate_code", "Code already used", { code: "duplicate_code" });
 }

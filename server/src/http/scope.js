@@ -1,5 +1,5 @@
 // `request.scope` describes the caller:
-//   orgId, userId, sessionId, role, language, timeZone
+//   orgId, userId, sessionId, role, language, timeZone, currency
 //   siteIds   the sites that the caller may access, or null for every site of the organisation
 //   farmerId  the only farmer that the caller may access, or null for staff
 import { ApiError, requireRecord } from "./errors.js";
@@ -32,7 +32,8 @@ export function assertFarmerAccess(scope, farmerId) {
 /** Returns `record`; throws 404 if absent, or 403 if its site_id or farmer_id is out of scope. */
 export function requireRecordInScope(scope, record, recordType, id) {
   requireRecord(record, recordType, id);
-  assertSiteAccess(scope, record.site_id);
-  assertFarmerAccess(scope, record.farmer_id);
+  // A farmer keeps access to their records at a former site.
+  if (scope.farmerId) assertFarmerAccess(scope, record.farmer_id);
+  else assertSiteAccess(scope, record.site_id);
   return record;
 }

@@ -32,3 +32,8 @@ export function normalisePhone(phone, { defaultPhoneCountry }) {
     throw createFieldError("phone", "invalid_phone", "must be a valid phone number");
   return phoneNumber.number;
 }
+
+export function assertDateNotAfter(date, latestDate) {
+  if (date > latestDate)
+    throw createFieldError("date", "future_date", `must not be after ${latestDate}, got ${date}`);
+}

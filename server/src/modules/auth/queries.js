@@ -10,7 +10,7 @@ export async function selectSessionScope(db, sessionId) {
   const { rows } = await db.query({
     name: "selectSessionScope",
     text: `SELECT s.user_id, s.last_used_at, u.org_id, u.role, u.site_ids, u.language, o.time_zone,
-                  f.id AS farmer_id, f.site_id AS farmer_site_id
+                  o.currency, f.id AS farmer_id, f.site_id AS farmer_site_id
            FROM sessions s
            JOIN users u ON u.id = s.user_id AND u.active
            LEFT JOIN organisations o ON o.id = u.org_id
@@ -29,28 +29,48 @@ export async function deleteSession(db, sessionId) {
   await db.query("DELETE FROM sessions WHERE id = $1", [sessionId]);
 }
 
-export async function upsertCode(db, destination, codeHmac, expiresAt) {
+/** Ends the sessions of `userId` except `keptSessionId`, and voids codes issued to it in person. */
+export async function deleteUserCredentials(db, userId, keptSessionId) {
   await db.query(
-    `INSERT INTO sign_in_codes (destination, code_hmac, expires_at) VALUES ($1, $2, $3)
-     ON CONFLICT (destination) DO UPDATE SET code_hmac = $2, expires_at = $3, attempt_count = 0`,
-    [destination, codeHmac, expiresAt],
+    `WITH codes AS (DELETE FROM sign_in_codes WHERE user_id = $1)
+     DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2`,
+    [userId, keptSessionId],
   );
 }
 
-/** Returns the new attempt count, or 0 if `destination` has no code. */
-export async function incrementCodeAttempts(db, destination) {
-  const { rows } = await db.query(
-    `UPDATE sign_in_codes SET attempt_count = attempt_count + 1
-     WHERE destination = $1 RETURNING attempt_count`,
+export async function deleteExpiredCredentials(db, { now, oldestSessionUse }) {
+  await db.query(
+    `WITH codes AS (DELETE FROM sign_in_codes WHERE expires_at < $1)
+     DELETE FROM sessions WHERE last_used_at < $2`,
+    [now, oldestSessionUse],
+  );
+}
+
+export async function upsertCode(db, { destination, userId, codeHmac, expiresAt }) {
+  await db.query(
+    `INSERT INTO sign_in_codes (destination, user_id, code_hmac, expires_at)
+     VALUES ($1, $2, $3, $4)
+     ON CONFLICT (destination, user_id)
+     DO UPDATE SET code_hmac = $3, expires_at = $4, wrong_attempt_count = 0`,
+    [destination, userId, codeHmac, expiresAt],
+  );
+}
+
+export async function selectCodesForUpdate(client, destination) {
+  const { rows } = await client.query(
+    "SELECT * FROM sign_in_codes WHERE destination = $1 ORDER BY id FOR UPDATE",
     [destination],
   );
-  return rows[0]?.attempt_count ?? 0;
+  return rows;
 }
 
-export async function deleteMatchingCode(db, destination, codeHmac, now) {
-  const { rowCount } = await db.query(
-    "DELETE FROM sign_in_codes WHERE destination = $1 AND code_hmac = $2 AND expires_at > $3",
-    [destination, codeHmac, now],
+export async function incrementWrongAttempts(db, destination) {
+  await db.query(
+    "UPDATE sign_in_codes SET wrong_attempt_count = wrong_attempt_count + 1 WHERE destination = $1",
+    [destination],
   );
-  return rowCount === 1;
+}
+
+export async function deleteCode(db, codeId) {
+  await db.query("DELETE FROM sign_in_codes WHERE id = $1", [codeId]);
 }

@@ -1,17 +1,17 @@
-import {
-  codeRequestSchema,
-  loginSchema,
-  registrationSchema,
-} from "@doodhbahi/domain/schemas/accounts";
+import { STAFF_ROLES } from "@doodhbahi/domain/constants";
+import * as schemas from "@doodhbahi/domain/schemas/accounts";
 import { createAuthenticator } from "../../http/authentication.js";
-import { parseInput } from "../../http/validation.js";
-import { sendEmailCode } from "./codes.js";
+import { requireRole } from "../../http/scope.js";
+import { normalisePhone, parseInput } from "../../http/validation.js";
+import { updateLanguage } from "../users/queries.js";
+import { requestCode } from "./codes.js";
 import { deleteSession } from "./queries.js";
-import { getAccount, registerAdmin, signInWithPassword } from "./service.js";
+import * as service from "./service.js";
 import { createThrottles } from "./throttles.js";
 
 export function addAuthRoutes(router, context) {
   const authenticateRequest = createAuthenticator(context);
+  const authenticateStaff = [authenticateRequest, requireRole(...STAFF_ROLES)];
   const throttles = createThrottles(context.pool);
 
   router.use("/auth", async (request, response, next) => {
@@ -19,25 +19,49 @@ export function addAuthRoutes(router, context) {
     next();
   });
 
+  router.get("/auth/options", (request, response) => {
+    response.json({ sms_enabled: context.gateways.codeDelivery.isSmsEnabled });
+  });
+
   router.post("/auth/otp/request", async (request, response) => {
-    const { email } = parseInput(codeRequestSchema, request.body);
-    await throttles.codeRequest.consume(email);
-    await sendEmailCode(context, email);
+    const recipient = parseInput(schemas.codeRequestSchema, request.body);
+    recipient.phone = normalisePhone(recipient.phone, context.config);
+    await throttles.codeRequest.consume(recipient.email ?? recipient.phone);
+    await requestCode(context, recipient);
     response.status(202).json({});
   });
 
+  router.post("/auth/otp/verify", async (request, response) => {
+    const { email, phone, code } = parseInput(schemas.codeVerificationSchema, request.body);
+    const destination = email ?? normalisePhone(phone, context.config);
+    response.json({ sessions: await service.signInWithCode(context, destination, code) });
+  });
+
   router.post("/auth/register", async (request, response) => {
-    response
-      .status(201)
-      .json(await registerAdmin(context, parseInput(registrationSchema, request.body)));
+    const registration = parseInput(schemas.registrationSchema, request.body);
+    response.status(201).json(await service.registerAdmin(context, registration));
   });
 
   router.post("/auth/login", async (request, response) => {
-    const credentials = parseInput(loginSchema, request.body);
+    const credentials = parseInput(schemas.loginSchema, request.body);
     await throttles.password.consume(credentials.email);
-    const session = await signInWithPassword(context, credentials);
+    const session = await service.signInWithPassword(context, credentials);
     await throttles.password.reset(credentials.email);
     response.json(session);
+  });
+
+  router.post("/auth/password/reset", async (request, response) => {
+    const reset = parseInput(schemas.passwordResetSchema, request.body);
+    const session = await service.resetPassword(context, reset);
+    await throttles.password.reset(reset.email);
+    response.json(session);
+  });
+
+  router.post("/auth/password/change", authenticateStaff, async (request, response) => {
+    const change = parseInput(schemas.passwordChangeSchema, request.body);
+    await throttles.password.consume(request.scope.userId);
+    await service.changePassword(context, request.scope, change);
+    response.status(204).end();
   });
 
   router.post("/auth/logout", authenticateRequest, async (request, response) => {
@@ -46,6 +70,12 @@ export function addAuthRoutes(router, context) {
   });
 
   router.get("/me", authenticateRequest, async (request, response) => {
-    response.json(await getAccount(context, request.scope.userId));
+    response.json(await service.getAccount(context, request.scope.userId));
+  });
+
+  router.patch("/me", authenticateRequest, async (request, response) => {
+    const { language } = parseInput(schemas.preferencesSchema, request.body);
+    await updateLanguage(context.pool, request.scope, language);
+    response.json(await service.getAccount(context, request.scope.userId));
   });
 }

@@ -3,7 +3,7 @@ import jwt from "jsonwebtoken";
 import { selectDescendantSiteIds } from "../sites/queries.js";
 import { insertSession, selectSessionScope, updateSessionLastUse } from "./queries.js";
 
-const SESSION_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
+export const SESSION_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 const LAST_USE_RESOLUTION_MS = 60 * 1000;
 
 // Given a string, jsonwebtoken first tries to parse it as a public key, which is slow.
@@ -52,6 +52,7 @@ export async function resolveScope({ pool, config, clock }, token) {
     role: session.role,
     language: session.language,
     timeZone: session.time_zone,
+    currency: session.currency,
     siteIds: await resolveSiteIds(pool, session),
     farmerId: session.farmer_id,
   };

@@ -1,24 +1,19 @@
 // A batch reads what its operations need under the site lock, applies them in memory and in order,
 // and then writes all changes with a fixed number of statements.
-import { getFarmerShiftKey, isAcceptedOrPaid } from "@doodhbahi/domain/collectionRules";
-import { addDaysToDate } from "@doodhbahi/domain/dates";
-import { getToday } from "../../clock.js";
-import { lockSites } from "../../db/lockSites.js";
+import {
+  getFarmerShiftKey,
+  isAcceptedOrPaid,
+  isCorrection,
+} from "@doodhbahi/domain/collectionRules";
+import { indexById, listDistinct } from "@doodhbahi/domain/records";
+import { getLatestDate } from "../../clock.js";
+import { lockSites } from "../../db/locks.js";
 import { insertAuditEvents } from "../audit/queries.js";
 import { insertNotifications } from "../notifications/queries.js";
-import { selectPricingCharts } from "../rateCharts/queries.js";
+import { loadPricingData } from "../rateCharts/pricingData.js";
 import { refreshShiftSummaries } from "../shiftSummaries/queries.js";
-import { selectSitesWithAncestors } from "../sites/queries.js";
 import { buildAuditEvent, buildNotification, isAudited } from "./events.js";
 import * as queries from "./queries.js";
-
-function indexById(records) {
-  return new Map(records.map((record) => [record.id, record]));
-}
-
-function listDistinct(records, field) {
-  return [...new Set(records.flatMap((record) => record[field] ?? []))];
-}
 
 function storeCollection(state, collection) {
   state.collectionsById.set(collection.id, collection);
@@ -31,30 +26,29 @@ function storeCollection(state, collection) {
 
 export async function loadBatchState(client, scope, clock, operations) {
   // A collection's site, farmer, date and shift never change, so they can be read before the lock.
-  const corrections = operations.filter((operation) => !operation.site_id);
+  const corrections = operations.filter(isCorrection);
   const correctedKeys = await queries.selectCollectionKeys(
     client,
     scope,
     listDistinct(corrections, "id"),
   );
-  const keys = [...operations.filter((operation) => operation.site_id), ...correctedKeys];
+  const keys = [...operations.filter((operation) => !isCorrection(operation)), ...correctedKeys];
 
   const lockedSiteIds = await lockSites(client, scope, listDistinct(keys, "site_id"));
-  const sites = await selectSitesWithAncestors(client, scope, lockedSiteIds);
+  const collections = await queries.selectRelatedCollections(client, scope, keys);
   const state = {
     client,
     scope,
     now: clock.now(),
-    latestDate: addDaysToDate(getToday(clock, scope.timeZone), 1),
-    sitesById: indexById(sites),
+    latestDate: getLatestDate(clock, scope.timeZone),
     farmersById: indexById(
       await queries.selectBatchFarmers(client, scope, listDistinct(keys, "farmer_id")),
     ),
-    charts: await selectPricingCharts(
+    pricingData: await loadPricingData(
       client,
       scope,
-      listDistinct(sites, "id"),
-      listDistinct(operations, "chart_id"),
+      lockedSiteIds,
+      listDistinct([...operations, ...collections], "chart_id"),
     ),
     appliedOperationIds: new Set(
       await queries.selectAppliedOperationIds(
@@ -67,20 +61,23 @@ export async function loadBatchState(client, scope, clock, operations) {
     acceptedIdsByFarmerShift: new Map(),
     changes: [],
   };
-  for (const collection of await queries.selectRelatedCollections(client, scope, keys)) {
-    storeCollection(state, collection);
-  }
+  for (const collection of collections) storeCollection(state, collection);
   return state;
 }
 
 /** Records that `operation` produced `collection`, for later operations and for saveBatchState. */
 export function recordChange(state, operation, collection) {
-  state.changes.push({ operation, previous: state.collectionsById.get(collection.id), collection });
+  state.changes.push({
+    operation,
+    previous: state.collectionsById.get(collection.id),
+    collection,
+    farmer: state.farmersById.get(collection.farmer_id),
+  });
   if (operation.operation_id) state.appliedOperationIds.add(operation.operation_id);
   storeCollection(state, collection);
 }
 
-export async function saveBatchState({ client, scope, changes, collectionsById, farmersById }) {
+export async function saveBatchState({ client, scope, changes, collectionsById }) {
   const createdIds = new Set(
     changes.filter(({ previous }) => !previous).map(({ collection }) => collection.id),
   );
@@ -104,11 +101,5 @@ export async function saveBatchState({ client, scope, changes, collectionsById, 
   await queries.insertAppliedOperationIds(client, scope, listDistinct(operations, "operation_id"));
   await refreshShiftSummaries(client, scope, collections);
   await insertAuditEvents(client, scope, changes.filter(isAudited).map(buildAuditEvent));
-  await insertNotifications(
-    client,
-    scope,
-    changes.map((change) =>
-      buildNotification(change, farmersById.get(change.collection.farmer_id)),
-    ),
-  );
+  await insertNotifications(client, scope, changes.map(buildNotification));
 }

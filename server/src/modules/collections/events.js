@@ -24,10 +24,11 @@ export function isAudited({ previous, collection }) {
 }
 
 export function buildAuditEvent(change) {
-  const { operation, previous, collection } = change;
+  const { operation, previous, collection, farmer } = change;
   return {
     record_type: "collection",
     record_id: collection.id,
+    record_name: farmer.name,
     action: getAction(change),
     old_values: previous && pickAuditedValues(previous),
     new_values: pickAuditedValues(collection),
@@ -35,8 +36,8 @@ export function buildAuditEvent(change) {
   };
 }
 
-export function buildNotification(change, farmer) {
-  const { previous, collection } = change;
+export function buildNotification(change) {
+  const { previous, collection, farmer } = change;
   const { date, shift, litres, fat, snf, amount, reject_reason } = collection;
   return {
     user_id: farmer.user_id,

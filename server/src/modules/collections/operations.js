@@ -1,9 +1,13 @@
-import { findCorrectionErrorCode, getFarmerShiftKey } from "@doodhbahi/domain/collectionRules";
-import { AUTO_REJECT_REASONS } from "@doodhbahi/domain/pricing";
+import {
+  findCorrectionErrorCode,
+  getFarmerShiftKey,
+  isCorrection,
+  mergeUpdate,
+} from "@doodhbahi/domain/collectionRules";
 import { measurementsSchema } from "@doodhbahi/domain/schemas/collections";
-import { ApiError, createFieldError, requireRecord } from "../../http/errors.js";
+import { ApiError, requireRecord } from "../../http/errors.js";
 import { assertRole, assertSiteAccess, requireRecordInScope } from "../../http/scope.js";
-import { parseInput } from "../../http/validation.js";
+import { assertDateNotAfter, parseInput } from "../../http/validation.js";
 import { recordChange } from "./batchState.js";
 import { calculatePrice } from "./pricing.js";
 
@@ -34,12 +38,17 @@ function resolveDuplicate(state, collection, operation) {
   );
 }
 
-function getDeliveringFarmer(state, { site_id, farmer_id, is_override }) {
-  const site = requireRecord(state.sitesById.get(site_id), "site", site_id);
+/** Returns `farmer` if it is or was registered at `site_id`, or throws 404. */
+export function requireFarmerAtSite(farmer, { site_id, farmer_id }) {
+  if (farmer?.site_id === site_id || farmer?.former_site_ids.includes(site_id)) return farmer;
+  throw new ApiError(404, "not_found", `farmer ${farmer_id} not found at site ${site_id}`);
+}
+
+function getDeliveringFarmer(state, operation) {
+  const { site_id, farmer_id, is_override } = operation;
+  const site = requireRecord(state.pricingData.sitesById.get(site_id), "site", site_id);
   assertSiteAccess(state.scope, site_id);
-  const farmer = state.farmersById.get(farmer_id);
-  if (farmer?.site_id !== site_id)
-    throw new ApiError(404, "not_found", `farmer ${farmer_id} not found at site ${site_id}`);
+  const farmer = requireFarmerAtSite(state.farmersById.get(farmer_id), operation);
   if (!site.active && !is_override)
     throw new ApiError(409, "site_inactive", `site ${site_id} is inactive`);
   if (!farmer.active && !is_override)
@@ -49,13 +58,7 @@ function getDeliveringFarmer(state, { site_id, farmer_id, is_override }) {
 
 async function buildNewCollection(state, operation) {
   const farmer = getDeliveringFarmer(state, operation);
-  if (operation.date > state.latestDate) {
-    throw createFieldError(
-      "date",
-      "future_date",
-      `must not be after ${state.latestDate}, got ${operation.date}`,
-    );
-  }
+  assertDateNotAfter(operation.date, state.latestDate);
   const collection = {
     id: operation.id,
     org_id: state.scope.orgId,
@@ -72,33 +75,43 @@ async function buildNewCollection(state, operation) {
     source: operation.source,
     reject_reason: operation.reject_reason,
     edit_count: 0,
-    operator_id: state.scope.userId,
+    is_override: operation.is_override ?? false,
+    // Only an approved override request sets operation.operator_id; the schemas strip a client's.
+    operator_id: operation.operator_id ?? state.scope.userId,
     cycle_id: null,
     created_at: resolveTimestamp(operation.created_at, state.now),
   };
-  Object.assign(collection, await calculatePrice(state, collection, operation.chart_id));
-  collection.is_override = resolveDuplicate(state, collection, operation);
+  Object.assign(
+    collection,
+    await calculatePrice(state.pricingData, collection, {
+      earlierChartId: operation.chart_id,
+      isEarlierChartAllowed: operation.is_override,
+    }),
+  );
+  collection.is_second_entry = resolveDuplicate(state, collection, operation);
   return collection;
 }
 
-async function buildUpdatedCollection(state, stored, operation) {
-  const isChanged = (field) => operation[field] !== undefined && operation[field] !== stored[field];
-  const isQualityChanged = ["fat", "snf", "clr", "water_pct"].some(isChanged);
-  // Corrected quality values are checked again; a manual rejection stays until it is cleared.
-  const isRechecked = isQualityChanged && AUTO_REJECT_REASONS.includes(stored.reject_reason);
+export async function buildUpdatedCollection(state, stored, operation) {
   const collection = {
-    ...stored,
-    ...parseInput(measurementsSchema, {
-      ...stored,
-      reject_reason: isRechecked ? null : stored.reject_reason,
-      ...operation,
-    }),
-    source: isQualityChanged || isChanged("litres") ? "manual" : stored.source,
+    ...mergeUpdate(stored, operation),
     edit_count: stored.edit_count + 1,
+    is_override: stored.is_override || Boolean(operation.is_override),
   };
-  Object.assign(collection, await calculatePrice(state, collection, stored.chart_id));
+  parseInput(measurementsSchema, collection);
+  const isQualityUnchanged = ["fat", "snf", "water_pct"].every(
+    (field) => collection[field] === stored[field],
+  );
+  Object.assign(
+    collection,
+    await calculatePrice(state.pricingData, collection, {
+      earlierChartId: stored.chart_id,
+      isEarlierChartAllowed:
+        operation.is_override || (stored.status === "accepted" && isQualityUnchanged),
+    }),
+  );
   if (stored.status === "rejected")
-    collection.is_override = resolveDuplicate(state, collection, operation);
+    collection.is_second_entry = resolveDuplicate(state, collection, operation);
   return collection;
 }
 
@@ -148,8 +161,7 @@ async function applyCorrection(state, operation) {
 /** Applies `operation` to the batch `state`. A refusal throws and leaves `state` unchanged. */
 export async function applyOperation(state, operation) {
   if (operation.is_override) assertRole(state.scope, "admin");
-  const isCorrection = operation.operation === "update" || operation.operation === "void";
-  const result = isCorrection
+  const result = isCorrection(operation)
     ? await applyCorrection(state, operation)
     : await applyCreation(state, operation);
   if (!result.isReplay) recordChange(state, operation, result.collection);

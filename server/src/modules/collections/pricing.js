@@ -1,49 +1,35 @@
-import { RuleError } from "@doodhbahi/domain/errors";
-import { findRateChart, priceCollection } from "@doodhbahi/domain/pricing";
-import { getSitePath } from "@doodhbahi/domain/siteTree";
+import { findAcceptedPrice, priceCollection } from "@doodhbahi/domain/pricing";
 import { ApiError, requireRecord } from "../../http/errors.js";
 import { attachCells } from "../rateCharts/cells.js";
-
-async function loadChartInForce({ client, scope, charts, sitesById }, collection) {
-  const chart = findRateChart(charts, {
-    milkType: collection.milk_type,
-    date: collection.date,
-    sitePath: getSitePath(sitesById, collection.site_id),
-  });
-  return chart && attachCells(client, scope, chart);
-}
-
-function isAcceptedByChart(collection, chart) {
-  try {
-    return priceCollection(collection, chart).status === "accepted";
-  } catch (error) {
-    if (error instanceof RuleError) return false;
-    throw error;
-  }
-}
+import { loadChartInForce } from "../rateCharts/pricingData.js";
 
 /**
- * Prices `collection` by the chart in force. Milk that the phone accepted under `phoneChartId` is
- * already in the tank, so it is refused as `chart_changed` instead of being silently rejected.
+ * Prices `collection` by the chart in force. Milk that was accepted under `earlierChartId` is
+ * already in the tank, so if the chart in force does not accept it, it is never silently rejected:
+ * the earlier chart prices it if `isEarlierChartAllowed`, and otherwise it is refused.
  */
-export async function calculatePrice(state, collection, phoneChartId) {
-  const chart = await loadChartInForce(state, collection);
-  if (phoneChartId && phoneChartId !== chart?.id) {
-    const phoneChart = requireRecord(
-      state.charts.find(({ id }) => id === phoneChartId),
-      "rate chart",
-      phoneChartId,
-    );
-    if (
-      !isAcceptedByChart(collection, chart) &&
-      isAcceptedByChart(collection, await attachCells(state.client, state.scope, phoneChart))
-    ) {
-      throw new ApiError(
-        409,
-        "chart_changed",
-        `rate chart ${phoneChartId} is outdated, and the current chart does not accept these values`,
-      );
-    }
-  }
-  return priceCollection(collection, chart);
+export async function calculatePrice(
+  pricingData,
+  collection,
+  { earlierChartId, isEarlierChartAllowed },
+) {
+  const chart = await loadChartInForce(pricingData, collection);
+  if (!earlierChartId || earlierChartId === chart?.id) return priceCollection(collection, chart);
+
+  const { db, scope, charts } = pricingData;
+  const earlierChart = requireRecord(
+    charts.find(({ id }) => id === earlierChartId),
+    "rate chart",
+    earlierChartId,
+  );
+  const earlierPrice =
+    !findAcceptedPrice(collection, chart) &&
+    findAcceptedPrice(collection, await attachCells(db, scope, earlierChart));
+  if (!earlierPrice) return priceCollection(collection, chart);
+  if (isEarlierChartAllowed) return earlierPrice;
+  throw new ApiError(
+    409,
+    "chart_changed",
+    `rate chart ${earlierChartId} is outdated, and the current chart does not accept these values`,
+  );
 }

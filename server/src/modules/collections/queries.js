@@ -11,6 +11,7 @@ const MUTABLE_COLUMNS = [
   "status",
   "reject_reason",
   "is_override",
+  "is_second_entry",
   "edit_count",
 ];
 const COLUMNS = `id, site_id, farmer_id, date, shift, milk_type, operator_id, cycle_id, created_at,
@@ -50,7 +51,7 @@ export async function selectRelatedCollections(db, scope, keys) {
 export async function selectBatchFarmers(db, scope, farmerIds) {
   const { rows } = await db.query({
     name: "selectBatchFarmers",
-    text: `SELECT id, site_id, user_id, milk_type, active FROM farmers
+    text: `SELECT id, site_id, former_site_ids, user_id, name, milk_type, active FROM farmers
            WHERE org_id = $1 AND id = ANY($2)`,
     values: [scope.orgId, farmerIds],
   });

@@ -1,16 +1,11 @@
+import { listDistinct } from "@doodhbahi/domain/records";
 import { operationSchema } from "@doodhbahi/domain/schemas/collections";
 import { runInTransaction } from "../../db/transaction.js";
-import { convertToApiError } from "../../http/errorHandler.js";
+import { convertToRefusal } from "../../http/errorHandler.js";
 import { parseInput } from "../../http/validation.js";
+import { updateLastSync } from "../sync/queries.js";
 import { loadBatchState, saveBatchState } from "./batchState.js";
 import { applyOperation } from "./operations.js";
-
-/** Returns `{ error }` for a refusal of one operation, and rethrows any other failure. */
-function convertToRefusal(error) {
-  const apiError = convertToApiError(error);
-  if (!apiError) throw error;
-  return { error: apiError };
-}
 
 /** Returns a Map from each of `operations` to `{ collection, isReplay }` or `{ error }`. */
 function applyOperations({ pool, clock }, scope, operations) {
@@ -21,6 +16,10 @@ function applyOperations({ pool, clock }, scope, operations) {
       results.set(operation, await applyOperation(state, operation).catch(convertToRefusal));
     }
     await saveBatchState(state);
+    const creations = operations.filter(
+      (operation) => operation.site_id && !results.get(operation).error,
+    );
+    await updateLastSync(client, scope, listDistinct(creations, "site_id"), state.now);
     return results;
   });
 }

@@ -1,5 +1,7 @@
+import { CYCLE_STATUSES } from "@doodhbahi/domain/constants";
 import { cycleSchema, finaliseSchema } from "@doodhbahi/domain/schemas/cycles";
 import { dateSchema, idSchema } from "@doodhbahi/domain/schemas/fields";
+import { z } from "zod";
 import { assertFiltersInScope } from "../../http/filters.js";
 import { buildPage, createPageSchema } from "../../http/pagination.js";
 import { requireRole } from "../../http/scope.js";
@@ -9,12 +11,15 @@ import { createCycle, deleteCycle, finaliseCycle, getCycle, previewCycle } from 
 
 const listQuerySchema = createPageSchema([dateSchema, idSchema]).extend({
   site_id: idSchema.optional(),
+  status: z.enum(CYCLE_STATUSES).optional(),
+  payout_status: z.enum(["pending", "completed"]).optional(),
 });
 
 export function addCycleRoutes(router, context) {
   const requireAdmin = requireRole("admin");
+  const requireReader = requireRole("admin", "operator");
 
-  router.get("/cycles", requireAdmin, async (request, response) => {
+  router.get("/cycles", requireReader, async (request, response) => {
     const query = parseInput(listQuerySchema, request.query);
     await assertFiltersInScope(context.pool, request.scope, query);
     const cycles = await selectCycles(context.pool, request.scope, query);
@@ -26,7 +31,7 @@ export function addCycleRoutes(router, context) {
     response.status(201).json(await createCycle(context, request.scope, cycle));
   });
 
-  router.get("/cycles/:id", requireAdmin, async (request, response) => {
+  router.get("/cycles/:id", requireReader, async (request, response) => {
     response.json(await getCycle(context.pool, request.scope, parseIdParam(request)));
   });
 

@@ -1,34 +1,36 @@
-// Stored form: base64 of the 12-byte IV, the 16-byte tag and the ciphertext. The farmer's id is
-// the additional authenticated data, so a value copied to another farmer does not decrypt.
-import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
+// Stored form: "<key id>:<base64 of the 12-byte IV, the 16-byte tag and the ciphertext>". The
+// farmer's id is the additional authenticated data, so a value copied to another farmer is invalid.
+import { createCipheriv, createDecipheriv, createHash, randomBytes } from "node:crypto";
 
 const ALGORITHM = "aes-256-gcm";
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
-export function encryptBankAccount(encryptionKeys, farmerId, bankAccount) {
+export function getKeyId(key) {
+  return createHash("sha256").update(key).digest("hex").slice(0, 8);
+}
+
+export function encryptBankAccount([key], farmerId, bankAccount) {
   const iv = randomBytes(IV_BYTES);
-  const cipher = createCipheriv(ALGORITHM, encryptionKeys[0], iv).setAAD(Buffer.from(farmerId));
+  const cipher = createCipheriv(ALGORITHM, key, iv).setAAD(Buffer.from(farmerId));
   const ciphertext = Buffer.concat([cipher.update(bankAccount, "utf8"), cipher.final()]);
-  return Buffer.concat([iv, cipher.getAuthTag(), ciphertext]).toString("base64");
+  return `${getKeyId(key)}:${Buffer.concat([iv, cipher.getAuthTag(), ciphertext]).toString("base64")}`;
 }
 
 export function decryptBankAccount(encryptionKeys, farmerId, storedValue) {
-  const bytes = Buffer.from(storedValue, "base64");
-  for (const key of encryptionKeys) {
-    const decipher = createDecipheriv(ALGORITHM, key, bytes.subarray(0, IV_BYTES), {
-      authTagLength: TAG_BYTES,
-    })
-      .setAAD(Buffer.from(farmerId))
-      .setAuthTag(bytes.subarray(IV_BYTES, IV_BYTES + TAG_BYTES));
-    try {
-      return Buffer.concat([
-        decipher.update(bytes.subarray(IV_BYTES + TAG_BYTES)),
-        decipher.final(),
-      ]).toString();
-    } catch {
-      // Authentication failed under this key; try the next one.
-    }
-  }
-  throw new Error(`No key in ENCRYPTION_KEYS decrypts the bank account of farmer ${farmerId}`);
+  const [keyId, payload] = storedValue.split(":");
+  const key = encryptionKeys.find((candidate) => getKeyId(candidate) === keyId);
+  if (!key)
+    throw new Error(`ENCRYPTION_KEYS lacks key ${keyId}, which encrypts stored bank accounts`);
+
+  const bytes = Buffer.from(payload, "base64");
+  const decipher = createDecipheriv(ALGORITHM, key, bytes.subarray(0, IV_BYTES), {
+    authTagLength: TAG_BYTES,
+  })
+    .setAAD(Buffer.from(farmerId))
+    .setAuthTag(bytes.subarray(IV_BYTES, IV_BYTES + TAG_BYTES));
+  return Buffer.concat([
+    decipher.update(bytes.subarray(IV_BYTES + TAG_BYTES)),
+    decipher.final(),
+  ]).toString();
 }

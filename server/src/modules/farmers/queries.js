@@ -26,6 +26,54 @@ export async function insertFarmers(db, scope, farmers) {
   );
 }
 
+/** Updates the farmer and its user. */
+export async function updateFarmer(db, scope, farmer) {
+  await db.query(
+    `WITH changed_user AS (
+       UPDATE users u SET name = n.name, phone = n.phone, language = n.language, active = n.active
+       FROM json_populate_record(NULL::users, $2) n
+       WHERE u.org_id = $1 AND u.id = $3
+     )
+     UPDATE farmers f
+     SET site_id = n.site_id, code = n.code, code_key = n.code_key, name = n.name,
+         village = n.village, milk_type = n.milk_type, active = n.active,
+         bank_holder = n.bank_holder, bank_branch_code = n.bank_branch_code,
+         bank_account_enc = n.bank_account_enc, bank_account_masked = n.bank_account_masked,
+         bank_changed_at = coalesce(n.bank_changed_at, f.bank_changed_at),
+         former_site_ids = array_remove(f.former_site_ids || f.site_id, n.site_id)
+     FROM json_populate_record(NULL::farmers, $2) n
+     WHERE f.org_id = $1 AND f.id = n.id`,
+    [scope.orgId, JSON.stringify(farmer), farmer.user_id],
+  );
+}
+
+export async function deleteFarmer(db, scope, farmerId) {
+  await db.query(
+    `WITH farmer AS (DELETE FROM farmers WHERE org_id = $1 AND id = $2 RETURNING user_id)
+     DELETE FROM users WHERE org_id = $1 AND id = (SELECT user_id FROM farmer)`,
+    [scope.orgId, farmerId],
+  );
+}
+
+/** Returns the number after the site's highest numeric code. */
+export async function selectNextFarmerCode(db, scope, siteId) {
+  const { rows } = await db.query(
+    `SELECT (coalesce(max(code_key::bigint), 0) + 1)::text AS code
+     FROM farmers WHERE org_id = $1 AND site_id = $2 AND code_key ~ '^[0-9]{1,15}$'`,
+    [scope.orgId, siteId],
+  );
+  return rows[0].code;
+}
+
+export async function selectSiteFarmers(db, scope, siteId) {
+  const { rows } = await db.query(
+    `${SELECT_FARMERS} WHERE f.org_id = $1 AND f.site_id = $2
+     ORDER BY length(f.code_key), f.code_key`,
+    [scope.orgId, siteId],
+  );
+  return rows;
+}
+
 export async function selectFarmer(db, scope, farmerId) {
   const { rows } = await db.query(`${SELECT_FARMERS} WHERE f.org_id = $1 AND f.id = $2`, [
     scope.orgId,

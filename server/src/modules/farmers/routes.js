@@ -1,17 +1,26 @@
+import { isMaskedBankAccount } from "@doodhbahi/domain/bankAccounts";
 import { getFarmerCodeKey } from "@doodhbahi/domain/farmerCodes";
 import { farmerSchema } from "@doodhbahi/domain/schemas/farmers";
-import { createTextSchema, idSchema, makeOptional } from "@doodhbahi/domain/schemas/fields";
+import { createTextSchema, idSchema, searchSchema } from "@doodhbahi/domain/schemas/fields";
 import { assertFiltersInScope } from "../../http/filters.js";
 import { buildPage, createPageSchema } from "../../http/pagination.js";
 import { requireRole } from "../../http/scope.js";
 import { parseIdParam, parseInput } from "../../http/validation.js";
-import { selectFarmers } from "./queries.js";
-import { createFarmer, getFarmer } from "./service.js";
+import { getSiteInScope } from "../sites/access.js";
+import { selectFarmers, selectNextFarmerCode } from "./queries.js";
+import { changeFarmer, createFarmer, getFarmer, issueLoginCode, removeFarmer } from "./service.js";
 
 const listQuerySchema = createPageSchema([createTextSchema(60), idSchema]).extend({
   site_id: idSchema.optional(),
-  search: makeOptional(createTextSchema(100)),
+  search: searchSchema,
 });
+
+/** A form that shows the masked account number sends it back, which means "unchanged". */
+function omitMaskedAccount({ bank_account, ...body } = {}) {
+  return bank_account === undefined || isMaskedBankAccount(bank_account)
+    ? body
+    : { ...body, bank_account };
+}
 
 export function addFarmerRoutes(router, context) {
   const requireReader = requireRole("admin", "operator", "farmer");
@@ -31,5 +40,26 @@ export function addFarmerRoutes(router, context) {
   router.post("/farmers", requireWriter, async (request, response) => {
     const farmer = parseInput(farmerSchema, request.body);
     response.status(201).json(await createFarmer(context, request.scope, farmer));
+  });
+
+  router.patch("/farmers/:id", requireWriter, async (request, response) => {
+    const changes = parseInput(farmerSchema.partial(), omitMaskedAccount(request.body));
+    response.json(await changeFarmer(context, request.scope, parseIdParam(request), changes));
+  });
+
+  router.delete("/farmers/:id", requireWriter, async (request, response) => {
+    await removeFarmer(context, request.scope, parseIdParam(request));
+    response.status(204).end();
+  });
+
+  router.post("/farmers/:id/login-code", requireWriter, async (request, response) => {
+    response
+      .status(201)
+      .json({ code: await issueLoginCode(context, request.scope, parseIdParam(request)) });
+  });
+
+  router.get("/sites/:id/next-farmer-code", requireWriter, async (request, response) => {
+    const site = await getSiteInScope(context.pool, request.scope, parseIdParam(request));
+    response.json({ code: await selectNextFarmerCode(context.pool, request.scope, site.id) });
   });
 }

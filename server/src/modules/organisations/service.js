@@ -1,8 +1,13 @@
 import { tzOffset } from "@date-fns/tz";
 import { runInTransaction } from "../../db/transaction.js";
-import { ApiError, createFieldError } from "../../http/errors.js";
+import { ApiError, createFieldError, requireRecord } from "../../http/errors.js";
 import { assignOrganisation } from "../users/queries.js";
-import { insertOrganisation, selectOrganisation } from "./queries.js";
+import {
+  insertOrganisation,
+  selectOrganisation,
+  selectSetupProgress,
+  updateOrganisation,
+} from "./queries.js";
 
 function assertTimeZone(timeZone) {
   try {
@@ -30,4 +35,16 @@ export async function createOrganisation({ pool }, scope, organisation) {
 export async function getOrganisation({ pool, clock }, orgId) {
   const organisation = await selectOrganisation(pool, orgId);
   return { ...organisation, utc_offset_minutes: tzOffset(organisation.time_zone, clock.now()) };
+}
+
+export async function changeOrganisation(context, scope, orgId, changes) {
+  requireRecord(orgId === scope.orgId, "organisation", orgId);
+  if (changes.time_zone) assertTimeZone(changes.time_zone);
+  await updateOrganisation(context.pool, scope, changes);
+  return getOrganisation(context, orgId);
+}
+
+export function getSetupProgress({ pool }, scope, orgId) {
+  requireRecord(orgId === scope.orgId, "organisation", orgId);
+  return selectSetupProgress(pool, scope);
 }

@@ -1,35 +1,52 @@
-import { dateSchema, idSchema } from "@doodhbahi/domain/schemas/fields";
-import { assertFiltersInScope } from "../../http/filters.js";
+import { dateSchema, idSchema, searchSchema } from "@doodhbahi/domain/schemas/fields";
+import { z } from "zod";
 import { buildPage, createPageSchema } from "../../http/pagination.js";
-import { requireRecordInScope } from "../../http/scope.js";
 import { parseIdParam, parseInput } from "../../http/validation.js";
-import { selectReceipt, selectReceiptCollections, selectReceipts } from "./queries.js";
+import { selectReceipts, selectReceiptTotals } from "./queries.js";
+import { attachCollections, getReceipt, resolveReceiptFilters } from "./service.js";
 
-const listQuerySchema = createPageSchema([dateSchema, idSchema]).extend({
+const filtersSchema = z.object({
   cycle_id: idSchema.optional(),
   farmer_id: idSchema.optional(),
+  site_id: idSchema.optional(),
+  payout_batch_id: idSchema.optional(),
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
+  search: searchSchema,
+});
+const listQuerySchema = createPageSchema([dateSchema, idSchema, z.int32()]).extend({
+  ...filtersSchema.shape,
+  include: z.literal("collections").optional(),
 });
 
 export function addReceiptRoutes(router, { pool }) {
   router.get("/receipts", async (request, response) => {
-    const query = parseInput(listQuerySchema, request.query);
-    await assertFiltersInScope(pool, request.scope, query);
-    const receipts = await selectReceipts(pool, request.scope, query);
-    response.json(buildPage(receipts, query.limit, (receipt) => [receipt.start, receipt.id]));
+    const { scope } = request;
+    const query = await resolveReceiptFilters(
+      pool,
+      scope,
+      parseInput(listQuerySchema, request.query),
+    );
+    const page = buildPage(await selectReceipts(pool, scope, query), query.limit, (receipt) => [
+      receipt.start,
+      receipt.cycle_id,
+      receipt.sequence_number,
+    ]);
+    response.json(
+      query.include ? { ...page, items: await attachCollections(pool, scope, page.items) } : page,
+    );
+  });
+
+  router.get("/receipts/totals", async (request, response) => {
+    const filters = await resolveReceiptFilters(
+      pool,
+      request.scope,
+      parseInput(filtersSchema, request.query),
+    );
+    response.json(await selectReceiptTotals(pool, request.scope, filters));
   });
 
   router.get("/receipts/:id", async (request, response) => {
-    const { scope } = request;
-    const id = parseIdParam(request);
-    const receipt = requireRecordInScope(
-      scope,
-      await selectReceipt(pool, scope, id),
-      "receipt",
-      id,
-    );
-    response.json({
-      ...receipt,
-      collections: await selectReceiptCollections(pool, scope, receipt),
-    });
+    response.json(await getReceipt(pool, request.scope, parseIdParam(request)));
   });
 }

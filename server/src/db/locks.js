@@ -1,3 +1,5 @@
+import { runInTransaction } from "./transaction.js";
+
 /**
  * Takes the lock that serialises every write to a site's collections, ledger and cycles, and
  * returns the ids of the sites that exist. Call it first in the transaction, as its own statement:
@@ -11,4 +13,15 @@ export async function lockSites(client, scope, siteIds) {
     values: [scope.orgId, siteIds],
   });
   return rows.map(({ id }) => id);
+}
+
+/**
+ * Runs `callback(client)` under the lock that serialises changes across sites: admin roles, the
+ * site tree, rate charts and payouts. It is always taken before any site lock.
+ */
+export function runWithLockedOrganisation(pool, scope, callback) {
+  return runInTransaction(pool, async (client) => {
+    await client.query("SELECT FROM organisations WHERE id = $1 FOR NO KEY UPDATE", [scope.orgId]);
+    return callback(client);
+  });
 }

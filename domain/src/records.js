@@ -1,0 +1,19 @@
+/** Returns a Map from each value of `getKey(record)` to its records, in their original order. */
+export function groupRecords(records, getKey) {
+  const groups = new Map();
+  for (const record of records) {
+    const key = getKey(record);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(record);
+  }
+  return groups;
+}
+
+export function indexById(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+/** Returns the distinct values of `field`, without null and undefined. */
+export function listDistinct(records, field) {
+  return [...new Set(records.flatMap((record) => record[field] ?? []))];
+}

@@ -1,0 +1,27 @@
+import { findRateChart } from "@doodhbahi/domain/pricing";
+import { getSitePath } from "@doodhbahi/domain/siteTree";
+import { selectSitesWithAncestors } from "../sites/queries.js";
+import { attachCells } from "./cells.js";
+import { selectPricingCharts } from "./queries.js";
+
+/** Loads the sites and charts that price milk at `siteIds`, and also the charts `chartIds`. */
+export async function loadPricingData(db, scope, siteIds, chartIds = []) {
+  const sites = await selectSitesWithAncestors(db, scope, siteIds);
+  const sitesById = new Map(sites.map((site) => [site.id, site]));
+  const charts = await selectPricingCharts(db, scope, [...sitesById.keys()], chartIds);
+  return { db, scope, sitesById, charts };
+}
+
+export function findChartInForce({ charts, sitesById }, { site_id, milk_type, date }) {
+  return findRateChart(charts, {
+    milkType: milk_type,
+    date,
+    sitePath: getSitePath(sitesById, site_id),
+  });
+}
+
+/** Returns the chart, with cells, for the site, milk type and date of `collection`. */
+export async function loadChartInForce(pricingData, collection) {
+  const chart = findChartInForce(pricingData, collection);
+  return chart && attachCells(pricingData.db, pricingData.scope, chart);
+}
