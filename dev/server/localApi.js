@@ -9,6 +9,7 @@ import cors from "cors";
 import express from "express";
 import { DEV_ENVIRONMENT } from "./environment.js";
 import { createFakeCodeDeliveryGateway } from "./fakeCodeDelivery.js";
+import { createFakePushGateway } from "./fakePush.js";
 
 /**
  * Migrates `databaseUrl` and serves the real app with fake gateways.
@@ -24,10 +25,15 @@ export async function startLocalApi({
   createMiddleware,
 }) {
   await runMigrations(databaseUrl, logger);
+  const pool = createPool(databaseUrl, logger);
   const context = {
-    pool: createPool(databaseUrl, logger),
+    pool,
     config: readConfig({ ...DEV_ENVIRONMENT, DATABASE_URL: databaseUrl }),
-    gateways: { codeDelivery: createFakeCodeDeliveryGateway(), ...gateways },
+    gateways: {
+      codeDelivery: createFakeCodeDeliveryGateway(),
+      push: createFakePushGateway(pool),
+      ...gateways,
+    },
     clock,
     logger,
   };

@@ -1,5 +1,9 @@
 import { AUTO_REJECT_REASONS } from "./pricing.js";
 
+export const MANUAL_REJECT_REASONS = ["sour", "dirty", "bad_smell", "adulterated", "antibiotics"];
+/** The reasons that have translations. Any other `reject_reason` is the operator's own text. */
+export const REJECT_REASONS = [...AUTO_REJECT_REASONS, ...MANUAL_REJECT_REASONS];
+
 const QUALITY_FIELDS = ["fat", "snf", "clr", "water_pct"];
 const OPERATOR_CORRECTION_WINDOW_MS = 24 * 60 * 60 * 1000;
 

@@ -25,6 +25,8 @@ export const MEASUREMENTS = {
   water_pct: { scale: 1, min: "0", max: "100" },
 };
 
+export const KILOGRAMS_PER_LITRE = "1.03";
+
 export const MAX_BATCH_SIZE = 500;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_CELL_COUNT = 10100;

@@ -1,6 +1,7 @@
 // A business date is a "YYYY-MM-DD" string in the organisation's time zone.
 // Importing date-fns by function keeps the rest of it out of the bundle and the server's heap.
 import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 
@@ -19,8 +20,13 @@ export function addDaysToDate(date, dayCount) {
   return formatBusinessDate(addDays(parseBusinessDate(date), dayCount));
 }
 
+/** Counts the days from `from` to `to`, both included. */
+export function countDays(from, to) {
+  return differenceInCalendarDays(parseBusinessDate(to), parseBusinessDate(from)) + 1;
+}
+
 /** Returns a Date whose UTC fields hold the wall clock time at `utcOffsetMinutes`. */
-function getWallClock(instant, utcOffsetMinutes) {
+export function getWallClock(instant, utcOffsetMinutes) {
   return new Date(instant.getTime() + utcOffsetMinutes * 60_000);
 }
 

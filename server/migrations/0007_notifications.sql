@@ -9,7 +9,26 @@ CREATE TABLE notifications (
   record_id uuid,
   params jsonb NOT NULL,
   read boolean NOT NULL DEFAULT false,
-  created_at timestamptz(3) NOT NULL DEFAULT now(),
-  PRIMARY KEY (org_id, id),
+  -- The push outbox.
+  is_push_pending boolean NOT NULL DEFAULT false,
+  created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp(),
+  PRIMARY KEY (org_id, user_id, created_at, id),
   FOREIGN KEY (org_id, user_id) REFERENCES users (org_id, id) ON DELETE CASCADE
+);
+CREATE INDEX notifications_unread_index ON notifications (org_id, user_id) WHERE NOT read;
+CREATE INDEX notifications_outbox_index ON notifications (created_at) WHERE is_push_pending;
+CREATE INDEX notifications_age_index ON notifications USING brin (created_at);
+
+-- Deleted with its session, so a phone that signed out receives nothing.
+CREATE TABLE push_tokens (
+  session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
+  user_id uuid NOT NULL,
+  token text NOT NULL
+);
+CREATE INDEX push_tokens_user_index ON push_tokens (user_id);
+
+-- A process claims a run of a scheduled job by inserting its row.
+CREATE TABLE job_runs (
+  name text PRIMARY KEY,
+  created_at timestamptz(3) NOT NULL DEFAULT now()
 );

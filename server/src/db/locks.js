@@ -1,3 +1,4 @@
+import { requireRecord } from "../http/errors.js";
 import { runInTransaction } from "./transaction.js";
 
 /**
@@ -13,6 +14,15 @@ export async function lockSites(client, scope, siteIds) {
     values: [scope.orgId, siteIds],
   });
   return rows.map(({ id }) => id);
+}
+
+/** Runs `callback(client)` in a transaction under the lock of `siteId`, or throws 404. */
+export function runWithLockedSite(pool, scope, siteId, callback) {
+  return runInTransaction(pool, async (client) => {
+    const [lockedSiteId] = await lockSites(client, scope, [siteId]);
+    requireRecord(lockedSiteId, "site", siteId);
+    return callback(client);
+  });
 }
 
 /**

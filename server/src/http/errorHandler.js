@@ -7,7 +7,9 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 /** Returns the ApiError for a failure that the caller caused, or null for any other failure. */
 function convertToApiError(error) {
   if (error instanceof ApiError) return error;
-  if (error instanceof RuleError) return new ApiError(422, error.code, error.message);
+  if (error instanceof RuleError) {
+    return Object.assign(new ApiError(422, error.code, error.message), { details: error.details });
+  }
   if (error.type === "entity.too.large") {
     return new ApiError(
       413,

@@ -11,7 +11,7 @@ export class ApiError extends Error {
   }
 
   toJSON() {
-    return { code: this.code, message: this.message, fields: this.fields };
+    return { code: this.code, message: this.message, fields: this.fields, details: this.details };
   }
 }
 

@@ -1,7 +1,6 @@
 import { getCycleWindow } from "@doodhbahi/domain/cycleWindows";
 import { listDistinct } from "@doodhbahi/domain/records";
-import { lockSites } from "../../db/locks.js";
-import { runInTransaction } from "../../db/transaction.js";
+import { runWithLockedSite } from "../../db/locks.js";
 import { ApiError, mapConstraintError, requireRecord } from "../../http/errors.js";
 import { assertSiteAccess } from "../../http/scope.js";
 import { insertAuditEvents } from "../audit/queries.js";
@@ -18,15 +17,6 @@ export async function getCycle(db, scope, cycleId) {
   const cycle = requireRecord(await queries.selectCycle(db, scope, cycleId), "cycle", cycleId);
   assertSiteAccess(scope, cycle.site_id);
   return cycle;
-}
-
-/** Runs `callback(client)` in a transaction under the lock of `siteId`, or throws 404. */
-export function runWithLockedSite(pool, scope, siteId, callback) {
-  return runInTransaction(pool, async (client) => {
-    const [lockedSiteId] = await lockSites(client, scope, [siteId]);
-    requireRecord(lockedSiteId, "site", siteId);
-    return callback(client);
-  });
 }
 
 /** Runs `callback(client, cycle)` under the site lock, with the cycle as it is after the lock. */

@@ -6,6 +6,10 @@ const SELECT_FARMERS = `
          f.active
   FROM farmers f JOIN users u ON u.org_id = f.org_id AND u.id = f.user_id`;
 
+function addCodeKey(farmer) {
+  return { ...farmer, code_key: getFarmerCodeKey(farmer.code) };
+}
+
 /** Inserts each farmer together with its user. */
 export async function insertFarmers(db, scope, farmers) {
   await db.query(
@@ -22,7 +26,7 @@ export async function insertFarmers(db, scope, farmers) {
      SELECT $1, id, site_id, user_id, code, code_key, name, village, milk_type,
        bank_holder, bank_account_enc, bank_account_masked, bank_branch_code, active
      FROM json_populate_recordset(NULL::farmers, $2)`,
-    [scope.orgId, JSON.stringify(farmers)],
+    [scope.orgId, JSON.stringify(farmers.map(addCodeKey))],
   );
 }
 
@@ -43,7 +47,7 @@ export async function updateFarmer(db, scope, farmer) {
          former_site_ids = array_remove(f.former_site_ids || f.site_id, n.site_id)
      FROM json_populate_record(NULL::farmers, $2) n
      WHERE f.org_id = $1 AND f.id = n.id`,
-    [scope.orgId, JSON.stringify(farmer), farmer.user_id],
+    [scope.orgId, JSON.stringify(addCodeKey(farmer)), farmer.user_id],
   );
 }
 

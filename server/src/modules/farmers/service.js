@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { isValidBranchCode, maskBankAccount } from "@doodhbahi/domain/bankAccounts";
-import { getFarmerCodeKey } from "@doodhbahi/domain/farmerCodes";
 import {
   ApiError,
   createDuplicateCodeError,
@@ -33,7 +32,6 @@ export function buildFarmerRow(config, scope, { id = randomUUID(), bank_account,
     user_id: randomUUID(),
     ...farmer,
     id,
-    code_key: getFarmerCodeKey(farmer.code),
     phone: normalisePhone(farmer.phone, config),
     bank_account_enc: bank_account && encryptBankAccount(config.encryptionKeys, id, bank_account),
     bank_account_masked: bank_account && maskBankAccount(bank_account),

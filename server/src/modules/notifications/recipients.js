@@ -25,3 +25,12 @@ export function selectFarmerUserIds(db, scope, siteIds, milkType) {
     [scope.orgId, siteIds, milkType],
   );
 }
+
+export async function selectDigestRecipients(db, scope) {
+  const { rows } = await db.query(
+    `SELECT id, role, site_ids FROM users
+     WHERE org_id = $1 AND role IN ('admin', 'processor') AND active`,
+    [scope.orgId],
+  );
+  return rows;
+}

@@ -40,3 +40,8 @@ export async function selectSetupProgress(db, scope) {
   );
   return rows[0];
 }
+
+export async function selectOrganisationZones(db) {
+  const { rows } = await db.query("SELECT id, time_zone FROM organisations");
+  return rows;
+}

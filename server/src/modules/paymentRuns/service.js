@@ -1,10 +1,11 @@
 // A payment run previews and finalises one window for many sites. It stores nothing of its own:
 // its progress is the set of finalised cycles, so an interrupted run resumes by starting again.
 import { getCycleWindow, hasOverlap } from "@doodhbahi/domain/cycleWindows";
+import { runWithLockedSite } from "../../db/locks.js";
 import { convertToRefusal } from "../../http/errorHandler.js";
 import { calculatePayments, listWarnings, sumPayments } from "../cycles/payments.js";
 import { selectSiteCycles } from "../cycles/queries.js";
-import { createDraftCycle, finaliseDraftCycle, runWithLockedSite } from "../cycles/service.js";
+import { createDraftCycle, finaliseDraftCycle } from "../cycles/service.js";
 import { repriceSite } from "../repricing/service.js";
 
 const SITE_CONCURRENCY = 4;

@@ -2,8 +2,7 @@
 // The request reprices what it has time for, a job does the rest, and a cycle reprices its own
 // site before it reads any amount.
 import { findAcceptedPrice } from "@doodhbahi/domain/pricing";
-import { lockSites } from "../../db/locks.js";
-import { runInTransaction } from "../../db/transaction.js";
+import { runWithLockedSite } from "../../db/locks.js";
 import { updateCollections } from "../collections/queries.js";
 import { loadChartInForce, loadPricingData } from "../rateCharts/pricingData.js";
 import { refreshShiftSummaries } from "../shiftSummaries/queries.js";
@@ -29,10 +28,9 @@ export async function repriceLockedSite(client, scope, siteId) {
 
 export async function repriceSite(pool, scope, siteId) {
   if (!(await queries.selectRepriceFrom(pool, scope, siteId))) return;
-  await runInTransaction(pool, async (client) => {
-    await lockSites(client, scope, [siteId]);
-    await repriceLockedSite(client, scope, siteId);
-  });
+  await runWithLockedSite(pool, scope, siteId, (client) =>
+    repriceLockedSite(client, scope, siteId),
+  );
 }
 
 /** Reprices marked sites, of `orgId` if given, and starts no further one after `timeLimitMs`. */

@@ -1,0 +1,6 @@
+export const MAX_IMPORT_BYTES = 5 * 1024 * 1024;
+export const MAX_UNZIPPED_BYTES = 50 * 1024 * 1024;
+export const MAX_IMPORT_ROW_COUNT = 20_000;
+export const MAX_IMPORT_COLUMN_COUNT = 200;
+
+export const XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";

@@ -1,0 +1,33 @@
+import { createFileError, MAX_SHEET_ROW_COUNT } from "./errors.js";
+import { readCsvRows } from "./readCsv.js";
+import { readXlsxSheets } from "./readXlsx.js";
+
+// Phones report unreliable media types for picked files, so the signature decides.
+const ZIP_SIGNATURE = "504b0304";
+const COMPOUND_FILE_SIGNATURE = "d0cf11e0";
+
+/** Collapses white space and removes the invisible marks that pasting from chat apps leaves. */
+function cleanCell(cell) {
+  return cell
+    .replace(/[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g, "")
+    .replace(/\s+/g, " ")
+    .trim()
+    .normalize("NFC");
+}
+
+/** Returns `[{ name, rows }]` for a CSV or XLSX file. Each row is an array of strings. */
+export async function readSheets(bytes) {
+  const signature = bytes.toString("hex", 0, 4);
+  if (signature === COMPOUND_FILE_SIGNATURE) throw createFileError("legacy_xls");
+  const sheets =
+    signature === ZIP_SIGNATURE
+      ? await readXlsxSheets(bytes)
+      : [{ name: "", rows: readCsvRows(bytes) }];
+
+  const filledRows = sheets.flatMap(({ rows }) => rows).filter((cells) => cells.some(Boolean));
+  if (filledRows.length > MAX_SHEET_ROW_COUNT) throw createFileError("too_many_rows");
+  return sheets.map(({ name, rows }) => ({
+    name,
+    rows: rows.map((cells) => cells.map(cleanCell)),
+  }));
+}

@@ -1,0 +1,101 @@
+import { runInTransaction } from "../../db/transaction.js";
+import { ApiError, createFieldError, requireRecord } from "../../http/errors.js";
+import { assertRole } from "../../http/scope.js";
+import { getFarmerInScope } from "../farmers/access.js";
+import { insertNotifications, markNotificationsRead } from "../notifications/queries.js";
+import { selectAdminIds, selectOperatorIds } from "../notifications/recipients.js";
+import { getSiteInScope } from "../sites/access.js";
+import { selectUser } from "../users/queries.js";
+import * as queries from "./queries.js";
+
+const MAX_NOTIFICATION_TEXT_LENGTH = 140;
+
+export async function getThread(db, scope, threadId) {
+  const { is_visible, ...thread } = requireRecord(
+    await queries.selectThread(db, scope, threadId),
+    "thread",
+    threadId,
+  );
+  if (!is_visible)
+    throw new ApiError(403, "forbidden", `thread ${threadId} is outside the caller's scope`);
+  return thread;
+}
+
+/** Staff reach a farmer through the farmer's thread with their site, and each other directly. */
+async function resolveUserThread(db, scope, userId) {
+  assertRole(scope, "admin", "operator", "processor");
+  const user = await selectUser(db, userId);
+  requireRecord(user?.org_id === scope.orgId, "user", userId);
+  if (user.farmer_id) {
+    assertRole(scope, "admin", "operator");
+    const { site_id } = await getFarmerInScope(db, scope, user.farmer_id);
+    return { user_id: userId, site_id };
+  }
+  if (userId === scope.userId)
+    throw createFieldError("user_id", "invalid", "must not be the caller");
+  const [user_id, peer_id] = [userId, scope.userId].sort();
+  return { user_id, peer_id };
+}
+
+/** Returns the caller's thread with `site_id` or `user_id`, creating it if needed. */
+export async function openThread({ pool }, scope, { site_id, user_id }) {
+  if (site_id) await getSiteInScope(pool, scope, site_id);
+  const parties = site_id
+    ? { user_id: scope.userId, site_id }
+    : await resolveUserThread(pool, scope, user_id);
+  return getThread(pool, scope, await queries.upsertThread(pool, scope, parties));
+}
+
+/** A site's messages notify its operators and the admins who wrote; without operators, all admins. */
+async function listRecipientIds(db, scope, thread) {
+  if (thread.peer_id) return [thread.user_id, thread.peer_id];
+  const operatorIds = (await selectOperatorIds(db, scope, [thread.site_id])).filter(
+    (id) => id !== thread.user_id,
+  );
+  const senderIds = await queries.selectSenderIds(db, scope, thread.id);
+  const adminIds = (await selectAdminIds(db, scope)).filter(
+    (id) => operatorIds.length === 0 || senderIds.includes(id),
+  );
+  return [...new Set([thread.user_id, ...operatorIds, ...adminIds])];
+}
+
+/** `values.id` is an idempotency key. */
+export async function sendMessage({ pool, clock }, scope, values) {
+  const thread = await getThread(pool, scope, values.thread_id);
+  return runInTransaction(pool, async (client) => {
+    await queries.lockThread(client, scope, thread.id);
+    const stored = await queries.selectMessage(client, scope, values.id);
+    if (stored && (stored.thread_id !== thread.id || stored.sender_id !== scope.userId)) {
+      throw new ApiError(409, "id_conflict", `id ${values.id} belongs to another message`);
+    }
+    if (stored) return { message: stored, isReplay: true };
+
+    await queries.insertMessage(client, scope, values, clock.now());
+    const message = await queries.selectMessage(client, scope, values.id);
+    await queries.upsertThreadRead(client, scope, thread.id, message.sequence_number);
+    const params = {
+      sender_name: message.sender_name,
+      text: [...message.body].slice(0, MAX_NOTIFICATION_TEXT_LENGTH).join(""),
+    };
+    const recipientIds = (await listRecipientIds(client, scope, thread)).filter(
+      (id) => id !== scope.userId,
+    );
+    await insertNotifications(
+      client,
+      scope,
+      recipientIds.map((user_id) => ({
+        user_id,
+        event: "new_message",
+        record_id: thread.id,
+        params,
+      })),
+    );
+    return { message, isReplay: false };
+  });
+}
+
+export async function markThreadRead({ pool }, scope, threadId, sequenceNumber) {
+  const { message_count } = await getThread(pool, scope, threadId);
+  await queries.upsertThreadRead(pool, scope, threadId, Math.min(sequenceNumber, message_count));
+  await markNotificationsRead(pool, scope, threadId);
+}

@@ -1,0 +1,35 @@
+// Every report query reads rows of shift_summaries' shape from `source`, with the parameters
+// $1 org_id, $2 site ids (or NULL), $3 from, $4 to and $5 shift (or NULL).
+import { MEASURE_AGGREGATES } from "../shiftSummaries/measures.js";
+
+export const FILTER_CONDITION = `
+  org_id = $1 AND ($2::uuid[] IS NULL OR site_id = ANY($2)) AND date BETWEEN $3 AND $4
+  AND ($5::text IS NULL OR shift = $5)`;
+
+export const SUMMARY_SOURCE = `(SELECT * FROM shift_summaries WHERE ${FILTER_CONDITION}) source`;
+
+export const FARMER_SOURCE = `(
+  SELECT farmer_id, ${MEASURE_AGGREGATES} FROM collections
+  WHERE ${FILTER_CONDITION} AND status <> 'voided' GROUP BY farmer_id
+) source`;
+
+export function listFilterValues(scope, { siteIds, from, to, shift }) {
+  return [scope.orgId, siteIds, from, to, shift];
+}
+
+export function buildLitresSum(column) {
+  return `round(coalesce(sum(${column}), 0) * 0.001, 3)`;
+}
+
+export function buildMoneySum(column) {
+  return `round(coalesce(sum(${column}), 0) * 0.01, 2)`;
+}
+
+export function buildCountSum(column) {
+  return `coalesce(sum(${column}), 0)::int`;
+}
+
+/** The average is NULL without litres. */
+export function buildWeightedAverage(weightColumn) {
+  return `round(sum(${weightColumn}) * 0.1 / nullif(sum(millilitres), 0), 2)`;
+}
