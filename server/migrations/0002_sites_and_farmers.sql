@@ -49,3 +49,4 @@ CREATE TABLE farmers (
 CREATE INDEX farmers_bank_account_index ON farmers (org_id, bank_account_masked)
   WHERE bank_account_masked IS NOT NULL;
 CREATE INDEX farmers_moved_index ON farmers (org_id) WHERE former_site_ids <> '{}';
+CREATE INDEX farmers_name_index ON farmers (org_id, name, id);

@@ -8,11 +8,12 @@ import {
   makeOptional,
   nameSchema,
   phoneSchema,
+  storableTextSchema,
 } from "./fields.js";
 
 const MAX_PASSWORD_LENGTH = 200;
 
-const newPasswordSchema = z.string().min(8).max(MAX_PASSWORD_LENGTH);
+const newPasswordSchema = storableTextSchema.min(8).max(MAX_PASSWORD_LENGTH);
 const signInCodeSchema = z
   .string()
   .trim()
@@ -32,7 +33,7 @@ export const codeRequestSchema = destinationSchema.safeExtend({
 export const codeVerificationSchema = destinationSchema.safeExtend({ code: signInCodeSchema });
 export const loginSchema = z.object({
   email: emailSchema,
-  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+  password: storableTextSchema.min(1).max(MAX_PASSWORD_LENGTH),
 });
 export const registrationSchema = z.object({
   name: nameSchema,
@@ -58,7 +59,11 @@ export const userSchema = z.object({
   email: emailSchema,
   phone: makeOptional(phoneSchema),
   password: newPasswordSchema,
-  site_ids: z.array(idSchema).max(1000).optional(),
+  site_ids: z
+    .array(idSchema)
+    .max(1000)
+    .overwrite((ids) => [...new Set(ids)])
+    .optional(),
   active: z.boolean().optional(),
 });
 /** A blank `password` keeps the stored one. */

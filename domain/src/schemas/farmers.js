@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { isMaskedBankAccount } from "../bankAccounts.js";
 import { LANGUAGES, MILK_TYPES } from "../constants.js";
 import { convertDigitsToAscii } from "../decimals.js";
 import {
@@ -32,3 +33,12 @@ export const farmerSchema = z.object({
   language: z.enum(LANGUAGES).optional(),
   active: z.boolean().optional(),
 });
+
+function omitMaskedBankAccount(input) {
+  if (!isMaskedBankAccount(input?.bank_account)) return input;
+  const { bank_account, ...otherFields } = input;
+  return otherFields;
+}
+
+/** A form that shows the masked account number sends it back, which means "unchanged". */
+export const farmerUpdateSchema = z.preprocess(omitMaskedBankAccount, farmerSchema.partial());

@@ -18,16 +18,15 @@ export function makeOptional(schema) {
 // PostgreSQL text cannot hold NUL, and its JSON cannot hold an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
+export const storableTextSchema = z
+  .string()
+  .refine(
+    (text) => !UNSTORABLE_CHARACTER_PATTERN.test(text),
+    describeCheck("invalid", "must not contain NUL or an unpaired surrogate"),
+  );
+
 export function createTextSchema(maxLength) {
-  return z
-    .string()
-    .trim()
-    .min(1)
-    .max(maxLength)
-    .refine(
-      (text) => !UNSTORABLE_CHARACTER_PATTERN.test(text),
-      describeCheck("invalid", "must not contain NUL or an unpaired surrogate"),
-    );
+  return storableTextSchema.trim().min(1).max(maxLength);
 }
 
 function createNumericSchema({ parse, formatCode, formatMessage, min, max }) {

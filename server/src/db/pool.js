@@ -1,6 +1,9 @@
+import { Socket } from "node:net";
 import pg from "pg";
 
 const CONNECTION_TIMEOUT_MS = 5000;
+// Releases the site locks of a process that froze or lost its network inside a transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 // Socket errors, and the SQLSTATE classes 08 (connection), 53 (resources) and 57P (shutdown).
 const UNAVAILABLE_CODE_PATTERN =
   /^(ECONN|EHOST|ENET|ENOTFOUND|EAI_AGAIN|EPIPE|ETIMEDOUT|08|53|57P)/;
@@ -11,10 +14,21 @@ const UNAVAILABLE_MESSAGE_PATTERN =
 // The default parser would turn a business date into a Date in the process's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 
-export function createPool(databaseUrl, logger) {
+function createSocket(timeoutMs) {
+  const socket = new Socket().setTimeout(timeoutMs);
+  return socket.on("timeout", () => socket.destroy());
+}
+
+/**
+ * @param options.socketTimeoutMs closes a connection after this long without traffic, so that a
+ *   database host that stops responding cannot hold every connection of the pool; 0 disables it
+ */
+export function createPool(databaseUrl, logger, { socketTimeoutMs = 0 } = {}) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    stream: () => createSocket(socketTimeoutMs),
   });
   // Without listeners, a dropped connection (idle or checked out) would crash the process.
   const logConnectionError = (error) => logger.warn({ err: error }, "Database connection lost");
@@ -23,8 +37,10 @@ export function createPool(databaseUrl, logger) {
   return pool;
 }
 
-export function isDatabaseUnavailable(error) {
+export function isDatabaseUnavailable({ syscall, code, message }) {
   return (
-    UNAVAILABLE_CODE_PATTERN.test(error.code) || UNAVAILABLE_MESSAGE_PATTERN.test(error.message)
+    syscall === "connect" ||
+    UNAVAILABLE_CODE_PATTERN.test(code) ||
+    UNAVAILABLE_MESSAGE_PATTERN.test(message)
   );
 }

@@ -2,12 +2,13 @@ import nodemailer from "nodemailer";
 import { DELIVERY_TIMEOUT_MS, postToWebhook } from "./webhook.js";
 
 export function createCodeDeliveryGateway({ smtpUrl, mailFrom, smsWebhookUrl }) {
-  // Given a URL, nodemailer reads its options from the query string only.
-  const url = new URL(smtpUrl);
-  for (const option of ["connectionTimeout", "greetingTimeout", "socketTimeout"]) {
-    url.searchParams.set(option, DELIVERY_TIMEOUT_MS);
-  }
-  const transport = nodemailer.createTransport(url.href);
+  const transport = nodemailer.createTransport({
+    url: smtpUrl,
+    dnsTimeout: DELIVERY_TIMEOUT_MS,
+    connectionTimeout: DELIVERY_TIMEOUT_MS,
+    greetingTimeout: DELIVERY_TIMEOUT_MS,
+    socketTimeout: DELIVERY_TIMEOUT_MS,
+  });
 
   return {
     isSmsEnabled: Boolean(smsWebhookUrl),

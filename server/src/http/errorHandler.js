@@ -1,6 +1,6 @@
 import { RuleError } from "@doodhbahi/domain/errors";
 import { isDatabaseUnavailable } from "../db/pool.js";
-import { ApiError } from "./errors.js";
+import { ApiError, createFieldError } from "./errors.js";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
@@ -17,13 +17,13 @@ function convertToApiError(error) {
       `body exceeds the limit of ${error.limit / BYTES_PER_MEGABYTE} MB`,
     );
   }
-  // Express and its body parser set a 4xx status on a malformed body or URL.
+  // The parser's own message quotes the body, which can hold a secret.
+  if (error.type === "entity.parse.failed") {
+    return createFieldError("body", "invalid", "must be a valid JSON object");
+  }
+  // Express sets a 4xx status on a path or body that it cannot decode.
   if (error.status >= 400 && error.status < 500) {
-    return new ApiError(
-      400,
-      "invalid_input",
-      error.type === "entity.parse.failed" ? "body: must be valid JSON" : error.message,
-    );
+    return createFieldError(error instanceof URIError ? "id" : "body", "invalid", error.message);
   }
   return null;
 }

@@ -46,9 +46,14 @@ export async function deleteExpiredCredentials(db, { now, oldestSessionUse }) {
   );
 }
 
+/** Deletes any equal code of `destination`, so a code never opens the accounts of another one. */
 export async function upsertCode(db, { destination, userId, codeHmac, expiresAt }) {
   await db.query(
-    `INSERT INTO sign_in_codes (destination, user_id, code_hmac, expires_at)
+    `WITH equal_codes AS (
+       DELETE FROM sign_in_codes
+       WHERE destination = $1 AND user_id IS DISTINCT FROM $2 AND code_hmac = $3
+     )
+     INSERT INTO sign_in_codes (destination, user_id, code_hmac, expires_at)
      VALUES ($1, $2, $3, $4)
      ON CONFLICT (destination, user_id)
      DO UPDATE SET code_hmac = $3, expires_at = $4, wrong_attempt_count = 0`,

@@ -14,6 +14,12 @@ export function addAuthRoutes(router, context) {
   const authenticateStaff = [authenticateRequest, requireRole(...STAFF_ROLES)];
   const throttles = createThrottles(context.pool);
 
+  // Precedes the address throttle, so that other callers cannot prevent a sign-out.
+  router.post("/auth/logout", authenticateRequest, async (request, response) => {
+    await deleteSession(context.pool, request.scope.sessionId);
+    response.status(204).end();
+  });
+
   router.use("/auth", async (request, response, next) => {
     await throttles.address.consume(request.ip);
     next();
@@ -26,7 +32,9 @@ export function addAuthRoutes(router, context) {
   router.post("/auth/otp/request", async (request, response) => {
     const recipient = parseInput(schemas.codeRequestSchema, request.body);
     recipient.phone = normalisePhone(recipient.phone, context.config);
-    await throttles.codeRequest.consume(recipient.email ?? recipient.phone);
+    const destination = recipient.email ?? recipient.phone;
+    await throttles.codeRequest.consume(destination);
+    await throttles.dailyCodeRequest.consume(destination);
     await requestCode(context, recipient);
     response.status(202).json({});
   });
@@ -61,11 +69,7 @@ export function addAuthRoutes(router, context) {
     const change = parseInput(schemas.passwordChangeSchema, request.body);
     await throttles.password.consume(request.scope.userId);
     await service.changePassword(context, request.scope, change);
-    response.status(204).end();
-  });
-
-  router.post("/auth/logout", authenticateRequest, async (request, response) => {
-    await deleteSession(context.pool, request.scope.sessionId);
+    await throttles.password.reset(request.scope.userId);
     response.status(204).end();
   });
 

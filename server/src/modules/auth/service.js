@@ -3,6 +3,7 @@ import { ApiError, createFieldError } from "../../http/errors.js";
 import { insertAuditEvents } from "../audit/queries.js";
 import { getOrganisation } from "../organisations/service.js";
 import {
+  hasCurrentPasswordHash,
   insertUser,
   selectActiveUserIds,
   selectCredentials,
@@ -42,10 +43,12 @@ export async function registerAdmin(context, { name, email, password, code, lang
 
 export async function signInWithPassword(context, { email, password }) {
   const credentials = await selectCredentials(context.pool, email);
-  if (!(await verifyPassword(credentials?.password_hash, password))) {
-    throw new ApiError(401, "invalid_credentials", "email or password is wrong");
+  if (await verifyPassword(credentials?.password_hash, password)) {
+    const session = await startSession(context, credentials.id);
+    // A password change during the verification ended only the sessions that existed by then.
+    if (await hasCurrentPasswordHash(context.pool, credentials)) return session;
   }
-  return startSession(context, credentials.id);
+  throw new ApiError(401, "invalid_credentials", "email or password is wrong");
 }
 
 /** Consumes `code` and returns the ids of the accounts that it opens. */

@@ -17,20 +17,27 @@ export function encryptBankAccount([key], farmerId, bankAccount) {
   return `${getKeyId(key)}:${Buffer.concat([iv, cipher.getAuthTag(), ciphertext]).toString("base64")}`;
 }
 
+function decryptBytes(key, farmerId, bytes) {
+  const iv = bytes.subarray(0, IV_BYTES);
+  const tag = bytes.subarray(IV_BYTES, IV_BYTES + TAG_BYTES);
+  const ciphertext = bytes.subarray(IV_BYTES + TAG_BYTES);
+  const decipher = createDecipheriv(ALGORITHM, key, iv, { authTagLength: TAG_BYTES })
+    .setAAD(Buffer.from(farmerId))
+    .setAuthTag(tag);
+  return Buffer.concat([decipher.update(ciphertext), decipher.final()]);
+}
+
 export function decryptBankAccount(encryptionKeys, farmerId, storedValue) {
   const [keyId, payload] = storedValue.split(":");
   const key = encryptionKeys.find((candidate) => getKeyId(candidate) === keyId);
-  if (!key)
+  if (!key) {
     throw new Error(`ENCRYPTION_KEYS lacks key ${keyId}, which encrypts stored bank accounts`);
-
-  const bytes = Buffer.from(payload, "base64");
-  const decipher = createDecipheriv(ALGORITHM, key, bytes.subarray(0, IV_BYTES), {
-    authTagLength: TAG_BYTES,
-  })
-    .setAAD(Buffer.from(farmerId))
-    .setAuthTag(bytes.subarray(IV_BYTES, IV_BYTES + TAG_BYTES));
-  return Buffer.concat([
-    decipher.update(bytes.subarray(IV_BYTES + TAG_BYTES)),
-    decipher.final(),
-  ]).toString();
+  }
+  try {
+    return decryptBytes(key, farmerId, Buffer.from(payload, "base64")).toString();
+  } catch (error) {
+    throw new Error(`ENCRYPTION_KEYS cannot decrypt the bank account of farmer ${farmerId}`, {
+      cause: error,
+    });
+  }
 }

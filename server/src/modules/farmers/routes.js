@@ -1,6 +1,5 @@
-import { isMaskedBankAccount } from "@doodhbahi/domain/bankAccounts";
 import { getFarmerCodeKey } from "@doodhbahi/domain/farmerCodes";
-import { farmerSchema } from "@doodhbahi/domain/schemas/farmers";
+import { farmerSchema, farmerUpdateSchema } from "@doodhbahi/domain/schemas/farmers";
 import { createTextSchema, idSchema, searchSchema } from "@doodhbahi/domain/schemas/fields";
 import { assertFiltersInScope } from "../../http/filters.js";
 import { buildPage, createPageSchema } from "../../http/pagination.js";
@@ -14,13 +13,6 @@ const listQuerySchema = createPageSchema([createTextSchema(60), idSchema]).exten
   site_id: idSchema.optional(),
   search: searchSchema,
 });
-
-/** A form that shows the masked account number sends it back, which means "unchanged". */
-function omitMaskedAccount({ bank_account, ...body } = {}) {
-  return bank_account === undefined || isMaskedBankAccount(bank_account)
-    ? body
-    : { ...body, bank_account };
-}
 
 export function addFarmerRoutes(router, context) {
   const requireReader = requireRole("admin", "operator", "farmer");
@@ -43,7 +35,7 @@ export function addFarmerRoutes(router, context) {
   });
 
   router.patch("/farmers/:id", requireWriter, async (request, response) => {
-    const changes = parseInput(farmerSchema.partial(), omitMaskedAccount(request.body));
+    const changes = parseInput(farmerUpdateSchema, request.body);
     response.json(await changeFarmer(context, request.scope, parseIdParam(request), changes));
   });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { isValidBranchCode, maskBankAccount } from "@doodhbahi/domain/bankAccounts";
+import { runWithLockedSite } from "../../db/locks.js";
 import {
   ApiError,
   createDuplicateCodeError,
@@ -17,6 +18,9 @@ import { insertNotifications } from "../notifications/queries.js";
 import { getSiteInScope } from "../sites/access.js";
 import { getFarmerInScope, runWithLockedFarmer } from "./access.js";
 import * as queries from "./queries.js";
+
+const BANK_FIELDS = ["bank_holder", "bank_account", "bank_branch_code"];
+const AUDITED_FIELDS = ["site_id", "code", "name", "phone", "milk_type", "active"];
 
 /** Validates what the schema cannot, and replaces the clear account number by its stored forms. */
 export function buildFarmerRow(config, scope, { id = randomUUID(), bank_account, ...farmer }) {
@@ -65,7 +69,9 @@ export async function getFarmer({ pool, config }, scope, farmerId) {
 export async function createFarmer(context, scope, farmer) {
   await getSiteInScope(context.pool, scope, farmer.site_id);
   const row = buildFarmerRow(context.config, scope, farmer);
-  await mapDuplicateFarmerCode(queries.insertFarmers(context.pool, scope, [row]));
+  await runWithLockedSite(context.pool, scope, row.site_id, (client) =>
+    mapDuplicateFarmerCode(queries.insertFarmers(client, scope, [row])),
+  );
   return getFarmer(context, scope, row.id);
 }
 
@@ -93,33 +99,29 @@ async function reportBankChange(client, scope, stored, farmer) {
   ]);
 }
 
-export async function changeFarmer(context, scope, farmerId, changes) {
-  const { pool, config, clock } = context;
-  const otherSiteIds = changes.site_id
-    ? [(await getSiteInScope(pool, scope, changes.site_id)).id]
-    : [];
-  await runWithLockedFarmer(
-    pool,
-    scope,
-    { farmerId, otherSiteIds },
-    async (client, maskedFarmer) => {
-      const stored = await unmaskBankAccount(client, config, scope, maskedFarmer);
-      const farmer = { ...stored, ...changes };
-      const isBankChanged =
-        diffFields(stored, farmer, ["bank_holder", "bank_account", "bank_branch_code"]) !== null;
-      const row = {
-        ...buildFarmerRow(config, scope, farmer),
-        bank_changed_at: isBankChanged ? clock.now() : null,
-      };
-      await mapDuplicateFarmerCode(queries.updateFarmer(client, scope, row));
+async function saveFarmerChanges(client, { config, clock }, scope, stored, changes) {
+  const farmer = { ...stored, ...changes };
+  const isBankChanged = diffFields(stored, farmer, BANK_FIELDS) !== null;
+  const row = {
+    ...buildFarmerRow(config, scope, farmer),
+    bank_changed_at: isBankChanged ? clock.now() : null,
+  };
+  await mapDuplicateFarmerCode(queries.updateFarmer(client, scope, row));
 
-      if (isBankChanged) await reportBankChange(client, scope, stored, farmer);
-      const difference = diffFields(stored, row, ["site_id", "code", "name", "phone", "active"]);
-      if (difference) await auditFarmer(client, scope, farmer, "updated", difference);
-      if (row.phone !== stored.phone || !row.active)
-        await deleteUserCredentials(client, row.user_id);
-    },
-  );
+  if (isBankChanged) await reportBankChange(client, scope, stored, farmer);
+  const difference = diffFields(stored, row, AUDITED_FIELDS);
+  if (difference) await auditFarmer(client, scope, farmer, "updated", difference);
+  if (row.phone !== stored.phone || !row.active) await deleteUserCredentials(client, row.user_id);
+}
+
+export async function changeFarmer(context, scope, farmerId, changes) {
+  const { pool, config } = context;
+  if (changes.site_id) await getSiteInScope(pool, scope, changes.site_id);
+  const otherSiteIds = changes.site_id ? [changes.site_id] : [];
+  await runWithLockedFarmer(pool, scope, { farmerId, otherSiteIds }, async (client, farmer) => {
+    const stored = await unmaskBankAccount(client, config, scope, farmer);
+    await saveFarmerChanges(client, context, scope, stored, changes);
+  });
   return getFarmer(context, scope, farmerId);
 }
 

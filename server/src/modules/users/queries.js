@@ -110,6 +110,15 @@ export async function selectCredentials(db, email) {
   return rows[0];
 }
 
+/** Waits for the outcome of an uncommitted change to the user. */
+export async function hasCurrentPasswordHash(db, { id, password_hash }) {
+  const { rowCount } = await db.query(
+    "SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE",
+    [id, password_hash],
+  );
+  return rowCount === 1;
+}
+
 /** Returns false if the user already belongs to an organisation. */
 export async function assignOrganisation(db, userId, orgId) {
   const { rowCount } = await db.query(
