@@ -82,7 +82,7 @@ export function convertGridToRows({ fatBounds, snfBounds, rates }) {
   const fatStarts = fatBounds.filter((bound) => bound !== MAX_BOUNDS.fat);
   const snfStarts = snfBounds.filter((bound) => bound !== MAX_BOUNDS.snf);
   return [
-    ["Fat \\ SNF", ...snfStarts],
+    ["Fat (rows) / SNF (columns)", ...snfStarts],
     ...fatStarts.map((fat, fatIndex) => [
       fat,
       ...snfStarts.map((_snf, snfIndex) => rates[fatIndex]?.[snfIndex] ?? ""),

@@ -4,8 +4,8 @@ const PERSON =
 const NUMBER = "(no|num|number|नं|नंबर|नम्बर|संख्या|क्रमांक|નંબર)";
 
 const HEADER_PATTERNS = {
-  code: `${PERSON}(code|id|कोड|કોડ)${NUMBER}?|(farmer|member|किसान|सदस्य|सभासद|સભાસદ)${NUMBER}`,
-  name: `${PERSON}(का|चे|નું)?(full|पूरा)?(name|नाम|नाव|નામ)|nameof(the)?${PERSON}|शेतकऱ्याचेनाव`,
+  code: `${PERSON}(code|id|कोड|કોડ)${NUMBER}?|(farmer|member|producer|supplier|customer|किसान|सदस्य|सभासद|સભાસદ)${NUMBER}`,
+  name: `${PERSON}(का|चे|નું)?(full|पूरा)?(name|नाम|नाव|નામ)|nameof(the)?${PERSON}|farmer|किसान|शेतकऱ्याचेनाव`,
   phone: `(phone|mobile|mob|contact|मोबाइल|मोबाईल|फोन|મોબાઇલ|મોબાઈલ|ફોન)${NUMBER}?`,
   village: "(village|गांव|गाँव|गाव|ग्राम|ગામ)(name|कानाम)?",
   milk_type:
@@ -14,7 +14,8 @@ const HEADER_PATTERNS = {
     "(bank)?(account|ac)?holders?(name)?|beneficiary(name)?|खाताधारक(कानाम)?|खातेदार|ખાતાધારક",
   bank_account: `(bank|बैंक|बँक|બેંક)?(account|acct|acc|ac|खाता|खाते|ખાતા)${NUMBER}?`,
   bank_branch_code: "(bank)?(ifsc?|आईएफएससी)(code|कोड|કોડ)?|(bank)?branchcode",
-  advance: "(opening)?advance(amount|balance)?(rs|inr)?|(अग्रिम|एडवांस|पेशगी)(राशि)?|उचल|ઉપાડ",
+  advance:
+    "(opening)?advance(amount|balance)?(rs|inr)?|(शुरुआती|प्रारंभिक)?(अग्रिम|एडवांस|पेशगी)(राशि|रकम)?|उचल|ઉપાડ",
 };
 
 const MILK_TYPE_PATTERNS = {
@@ -42,8 +43,8 @@ function createMatcher(patterns, suffix = "") {
   };
 }
 
-/** Returns the farmer field that a column header names, or undefined. */
-export const matchFarmerField = createMatcher(HEADER_PATTERNS);
+/** Returns the farmer field that a header names in one language or two ("Name / नाम"), or undefined. */
+export const matchFarmerField = createMatcher(HEADER_PATTERNS, "{1,2}");
 
 /** Returns the milk type that a cell names, or undefined. */
 export const matchMilkType = createMatcher(MILK_TYPE_PATTERNS, "(milk|कादूध)?");

@@ -1,9 +1,11 @@
 import { parseMoney } from "../decimals.js";
 import { RuleError } from "../errors.js";
-import { isBlankCell, removeCurrencySymbol } from "./cells.js";
+import { formatColumnName } from "./cellAddresses.js";
+import { cleanMoneyCell, isBlankCell } from "./cells.js";
 import { matchFarmerField, matchMilkType } from "./farmerHeaders.js";
 
 const MAX_TITLE_ROW_COUNT = 50;
+const TOTAL_PATTERN = /^(grand |sub ?)?totals?\b|^(कुल|योग|कुल योग|एकूण|કુલ)( ?:|$)/i;
 
 /** Returns the index of the row that has a name column and the most known columns, or -1. */
 function findHeaderIndex(rows) {
@@ -29,34 +31,9 @@ function findFarmerRows(sheets) {
   return farmerSheets[0].rows;
 }
 
-function readRowValues(cells, fields, defaultMilkType) {
-  const values = {};
-  fields.forEach((field, columnIndex) => {
-    // A leading apostrophe is how spreadsheets mark a number as text.
-    const cell = (cells[columnIndex] ?? "").replace(/^'/, "");
-    if (field && !isBlankCell(cell)) values[field] = cell;
-  });
-  const advance = values.advance && removeCurrencySymbol(values.advance);
-  return {
-    ...values,
-    milk_type: values.milk_type
-      ? (matchMilkType(values.milk_type) ?? values.milk_type)
-      : defaultMilkType,
-    advance: parseMoney(advance) === "0.00" ? undefined : advance,
-  };
-}
-
-/**
- * Returns `{ rows: [{ row_number, values, hasExtraCells }], ignored_columns }`. The values are not
- * validated. `defaultMilkType` applies to rows without a milk type.
- * @throws {RuleError} if the columns cannot be identified
- */
-export function readFarmerSheet(sheets, defaultMilkType) {
-  const rows = findFarmerRows(sheets);
-  const headerIndex = findHeaderIndex(rows);
-  const headers = rows[headerIndex];
+/** Returns the farmer field of each column, or undefined for a column to ignore. */
+function matchColumns(headers, defaultMilkType) {
   const fields = headers.map(matchFarmerField);
-
   const repeatedField = fields.find((field, index) => field && fields.indexOf(field) !== index);
   if (repeatedField) {
     const value = headers.filter((_header, index) => fields[index] === repeatedField).join(", ");
@@ -67,26 +44,79 @@ export function readFarmerSheet(sheets, defaultMilkType) {
   if (!fields.includes("milk_type") && !defaultMilkType) {
     throw new RuleError("milk_type_required", "The file has no milk type column; pass milk_type");
   }
+  return fields;
+}
 
-  const isRepeatedHeader = (cells) =>
-    headers.every((header, index) => header === (cells[index] ?? ""));
-  const isTotalRow = (cells) =>
-    /^((grand )?total|कुल|योग|एकूण|કુલ):?$/i.test(cells.find((cell) => !isBlankCell(cell)));
+/** Excludes empty rows, totals, and the header where a printed list repeats it. */
+function isFarmerRow(cells, headers) {
+  const firstCell = cells.find((cell) => !isBlankCell(cell));
+  const isRepeatedHeader = headers.every((header, index) => header === (cells[index] ?? ""));
+  return firstCell !== undefined && !TOTAL_PATTERN.test(firstCell) && !isRepeatedHeader;
+}
+
+/** Exports protect leading zeros as '007 or ="007", and some write the whole number 7 as 7.0. */
+function unwrapCell(cell = "") {
+  return cell
+    .replace(/^'/, "")
+    .replace(/^="(.*)"$/, "$1")
+    .replace(/^(\d+)[.,]00?$/, "$1");
+}
+
+function readAdvance(cell) {
+  const text = cleanMoneyCell(cell);
+  return isBlankCell(text) || parseMoney(text) === "0.00" ? undefined : text;
+}
+
+function readRowValues(cells, fields, defaultMilkType) {
+  const values = Object.fromEntries(
+    fields
+      .map((field, columnIndex) => [field, unwrapCell(cells[columnIndex])])
+      .filter(([field, cell]) => field && !isBlankCell(cell)),
+  );
   return {
-    ignored_columns: headers.filter((header, index) => header && !fields[index]),
-    rows: rows
-      .map((cells, rowIndex) => ({ cells, row_number: rowIndex + 1 }))
-      .slice(headerIndex + 1)
-      .filter(
-        ({ cells }) => !cells.every(isBlankCell) && !isRepeatedHeader(cells) && !isTotalRow(cells),
-      )
-      .map(({ cells, row_number }) => ({
-        row_number,
-        values: readRowValues(cells, fields, defaultMilkType),
-        hasExtraCells: cells.some(
-          (cell, index) =>
-            !headers[index] && index > fields.findIndex(Boolean) && !isBlankCell(cell),
-        ),
-      })),
+    ...values,
+    milk_type: values.milk_type
+      ? (matchMilkType(values.milk_type) ?? values.milk_type)
+      : defaultMilkType,
+    advance: readAdvance(values.advance),
+  };
+}
+
+/** Names a column without a header by its letter, if it has any value. */
+function listIgnoredColumns(headers, fields, rows) {
+  return headers.flatMap((header, columnIndex) => {
+    if (fields[columnIndex]) return [];
+    if (header) return [header];
+    const isEmpty = rows.every(({ cells }) => isBlankCell(cells[columnIndex]));
+    return isEmpty ? [] : [formatColumnName(columnIndex)];
+  });
+}
+
+/**
+ * Returns `{ rows: [{ row_number, values, hasExtraCells }], ignored_columns }`. The values are not
+ * validated. `hasExtraCells` marks a row that an unquoted delimiter may have shifted to the right.
+ * `defaultMilkType` applies to rows without a milk type.
+ * @throws {RuleError} if the columns cannot be identified
+ */
+export function readFarmerSheet(sheets, defaultMilkType) {
+  const sheetRows = findFarmerRows(sheets);
+  const headerIndex = findHeaderIndex(sheetRows);
+  const headers = sheetRows[headerIndex];
+  const fields = matchColumns(headers, defaultMilkType);
+  const firstFieldIndex = fields.findIndex(Boolean);
+  const isExtraCell = (cell, columnIndex) =>
+    columnIndex > firstFieldIndex && !headers[columnIndex] && !isBlankCell(cell);
+
+  const rows = sheetRows
+    .map((cells, rowIndex) => ({ cells, row_number: rowIndex + 1 }))
+    .slice(headerIndex + 1)
+    .filter(({ cells }) => isFarmerRow(cells, headers));
+  return {
+    ignored_columns: listIgnoredColumns(headers, fields, rows),
+    rows: rows.map(({ cells, row_number }) => ({
+      row_number,
+      values: readRowValues(cells, fields, defaultMilkType),
+      hasExtraCells: cells.some(isExtraCell),
+    })),
   };
 }

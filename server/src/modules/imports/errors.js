@@ -7,7 +7,6 @@ const FILE_ERRORS = {
     "This is a legacy .xls or a password-protected workbook; save it as .xlsx or CSV",
   ],
   not_utf8: [422, 'The text is not UTF-8; save the file as "CSV UTF-8" or .xlsx'],
-  unclosed_quote: [422, "A quoted value has no closing quote"],
   unreadable_workbook: [422, "The file is not a readable .xlsx workbook"],
   workbook_too_large: [413, "The workbook exceeds the limit of 50 MB unzipped"],
   too_many_rows: [
@@ -16,10 +15,11 @@ const FILE_ERRORS = {
   ],
 };
 
+export function isFileErrorCode(code) {
+  return Object.hasOwn(FILE_ERRORS, code);
+}
+
 export function createFileError(code) {
   const [status, message] = FILE_ERRORS[code];
   return new ApiError(status, code, message);
 }
-
-// Titles, headers and a total line do not count towards MAX_IMPORT_ROW_COUNT.
-export const MAX_SHEET_ROW_COUNT = MAX_IMPORT_ROW_COUNT + 100;

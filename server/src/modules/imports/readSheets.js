@@ -1,4 +1,4 @@
-import { createFileError, MAX_SHEET_ROW_COUNT } from "./errors.js";
+import { createFileError } from "./errors.js";
 import { readCsvRows } from "./readCsv.js";
 import { readXlsxSheets } from "./readXlsx.js";
 
@@ -6,11 +6,11 @@ import { readXlsxSheets } from "./readXlsx.js";
 const ZIP_SIGNATURE = "504b0304";
 const COMPOUND_FILE_SIGNATURE = "d0cf11e0";
 
-/** Collapses white space and removes the invisible marks that pasting from chat apps leaves. */
+/** Collapses white space and removes the invisible marks that chat apps and fixed-width exports leave. */
 function cleanCell(cell) {
   return cell
     .replace(/[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g, "")
-    .replace(/\s+/g, " ")
+    .replace(/[\s\p{Cc}]+/gu, " ")
     .trim()
     .normalize("NFC");
 }
@@ -24,8 +24,6 @@ export async function readSheets(bytes) {
       ? await readXlsxSheets(bytes)
       : [{ name: "", rows: readCsvRows(bytes) }];
 
-  const filledRows = sheets.flatMap(({ rows }) => rows).filter((cells) => cells.some(Boolean));
-  if (filledRows.length > MAX_SHEET_ROW_COUNT) throw createFileError("too_many_rows");
   return sheets.map(({ name, rows }) => ({
     name,
     rows: rows.map((cells) => cells.map(cleanCell)),

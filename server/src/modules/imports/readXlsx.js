@@ -1,53 +1,37 @@
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
-import { MAX_UNZIPPED_BYTES } from "@doodhbahi/domain/imports/limits";
-import { Parse } from "unzipper-esm";
-import { ApiError } from "../../http/errors.js";
-import { createFileError } from "./errors.js";
+import { createFileError, isFileErrorCode } from "./errors.js";
 
-const WORKER_HEAP_LIMIT_MB = 128;
+const WORKER_URL = new URL("xlsx/worker.js", import.meta.url);
+// A small young generation frees inflated chunks sooner, which lowers the peak memory.
+const WORKER_LIMITS = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 2 };
 const WORKER_TIMEOUT_MS = 10_000;
+const EXHAUSTION_CODES = ["ERR_WORKER_OUT_OF_MEMORY", "ABORT_ERR"];
 
-/**
- * Counts the bytes as they inflate, because the sizes that an archive declares can be false.
- * It uses the unzip library of read-excel-file, so that both see the same entries.
- */
-async function assertUnzippedSize(bytes) {
-  let byteCount = 0;
-  for await (const entry of new Parse({ forceStream: true }).end(bytes)) {
-    if (byteCount + entry.vars.uncompressedSize > MAX_UNZIPPED_BYTES)
-      throw createFileError("workbook_too_large");
-    for await (const chunk of entry) {
-      byteCount += chunk.length;
-      if (byteCount > MAX_UNZIPPED_BYTES) throw createFileError("workbook_too_large");
-    }
-  }
+function classifyWorkerError({ code }) {
+  if (isFileErrorCode(code)) return code;
+  return EXHAUSTION_CODES.includes(code) ? "workbook_too_large" : "unreadable_workbook";
 }
 
-/** A worker bounds the memory of a sparse sheet, and keeps parsing off the event loop. */
-async function parseInWorker(bytes) {
-  const worker = new Worker(new URL("xlsxWorker.js", import.meta.url), {
-    workerData: bytes,
-    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_LIMIT_MB },
+/** The worker exits without a message or an error if the archive ends inside a file. */
+async function receiveSheets(worker) {
+  let sheets;
+  worker.once("message", (message) => {
+    sheets = message;
   });
+  await once(worker, "exit", { signal: AbortSignal.timeout(WORKER_TIMEOUT_MS) });
+  if (!sheets) throw createFileError("unreadable_workbook");
+  return sheets;
+}
+
+/** A worker bounds the time and memory that a workbook can take, and frees the event loop. */
+export async function readXlsxSheets(bytes) {
+  const worker = new Worker(WORKER_URL, { workerData: bytes, resourceLimits: WORKER_LIMITS });
   try {
-    const [sheets] = await once(worker, "message", {
-      signal: AbortSignal.timeout(WORKER_TIMEOUT_MS),
-    });
-    if (!sheets) throw createFileError("too_many_rows");
-    return sheets;
+    return await receiveSheets(worker);
+  } catch (error) {
+    throw createFileError(classifyWorkerError(error));
   } finally {
     await worker.terminate();
-  }
-}
-
-export async function readXlsxSheets(bytes) {
-  try {
-    await assertUnzippedSize(bytes);
-    return await parseInWorker(bytes);
-  } catch (error) {
-    if (error instanceof ApiError) throw error;
-    const isOverLimit = error.code === "ERR_WORKER_OUT_OF_MEMORY" || error.name === "AbortError";
-    throw createFileError(isOverLimit ? "too_many_rows" : "unreadable_workbook");
   }
 }
