@@ -34,9 +34,8 @@ function calculateMedians(history) {
 /** Returns the money at stake under each kind of finding that applies to `collection`. */
 function assessCollection(collection, median, isBoxSite) {
   const stakes = {};
-  if (collection.original_amount && Big(collection.amount).gt(collection.original_amount)) {
-    stakes.edited_upward = Big(collection.amount).minus(collection.original_amount);
-  }
+  const editDifference = Big(collection.edit_difference ?? 0);
+  if (editDifference.gt(0)) stakes.edited_upward = editDifference;
   if (isBoxSite && collection.source === "manual") stakes.manual_entry = Big(collection.amount);
   if (!median?.litres) return stakes;
 
@@ -81,7 +80,7 @@ function findCollectionFindings(collections, history) {
  * Returns `{ kind, farmer_id, amount, collection_ids }` for each thing worth checking before a cycle
  * is paid, with the most money at stake first.
  * @param payments `{ farmer_id, net, is_bank_changed, is_account_shared }` per farmer
- * @param collections those that the cycle pays; an edited one has `original_amount`
+ * @param collections those that the cycle pays; `edit_difference` is what edits added to the amount
  * @param history the site's recent accepted and paid collections
  */
 export function reviewPayments({ payments, collections, history }) {

@@ -10,18 +10,24 @@ import { selectBankDetails, selectReviewCollections } from "./queries.js";
 
 const HISTORY_DAY_COUNT = 20;
 
+/** A change is recent if it was made since `cycle` started, or if no receipt has followed it. */
+function hasRecentBankChange({ bank_changed_at, last_paid_at }, cycle, timeZone) {
+  if (!bank_changed_at) return false;
+  const isPaidSinceChange = last_paid_at !== null && last_paid_at > bank_changed_at;
+  return !isPaidSinceChange || getDateInZone(bank_changed_at, timeZone) >= cycle.start;
+}
+
 /** Returns a Map from farmer id to `{ is_bank_changed, is_account_shared }`. */
-async function loadBankFlags({ pool, config }, scope, farmerIds, sinceDate) {
+async function loadBankFlags({ pool, config }, scope, farmerIds, cycle) {
   const farmers = await selectBankDetails(pool, scope, farmerIds);
   const farmersByAccount = groupRecords(farmers, ({ id, bank_account_enc }) =>
     decryptBankAccount(config.encryptionKeys, id, bank_account_enc),
   );
   const flags = new Map();
   for (const holders of farmersByAccount.values()) {
-    for (const { id, bank_changed_at } of holders) {
-      flags.set(id, {
-        is_bank_changed:
-          bank_changed_at && getDateInZone(bank_changed_at, scope.timeZone) >= sinceDate,
+    for (const farmer of holders) {
+      flags.set(farmer.id, {
+        is_bank_changed: hasRecentBankChange(farmer, cycle, scope.timeZone),
         is_account_shared: holders.length > 1,
       });
     }
@@ -39,12 +45,7 @@ export async function reviewCycle(context, scope, cycleId) {
   const { dates, items } = await calculatePayments(pool, scope, cycle);
   const sinceDate = addDaysToDate(cycle.start, -HISTORY_DAY_COUNT);
   const history = await selectReviewCollections(pool, scope, cycle, sinceDate, dates);
-  const bankFlags = await loadBankFlags(
-    context,
-    scope,
-    listDistinct(items, "farmer_id"),
-    cycle.start,
-  );
+  const bankFlags = await loadBankFlags(context, scope, listDistinct(items, "farmer_id"), cycle);
 
   const itemsByFarmerId = new Map(items.map((item) => [item.farmer_id, item]));
   const findings = reviewPayments({

@@ -32,8 +32,8 @@ function buildLargestChanges(comparison) {
   return buildNamedRows(
     `SELECT farmer_id, (new_amount - old_amount)::text AS change FROM farmer_totals
      WHERE new_amount ${comparison} old_amount
-     ORDER BY abs(new_amount - old_amount) DESC LIMIT ${MAX_LISTED_FARMERS}`,
-    "abs(change::numeric) DESC",
+     ORDER BY abs(new_amount - old_amount) DESC, farmer_id LIMIT ${MAX_LISTED_FARMERS}`,
+    "abs(change::numeric) DESC, farmer_id",
   );
 }
 
@@ -68,8 +68,9 @@ export async function selectImpact(db, scope, filters, outcomes) {
             ${buildLargestChanges("<")} AS losing_farmers,
             CASE WHEN sum(rejected_count + unpriced_count) > 0 THEN ${buildNamedRows(
               `SELECT id, farmer_id, date, shift, litres::text, fat::text, snf::text, reject_reason
-               FROM replayed WHERE rate IS NULL LIMIT ${MAX_LISTED_COLLECTIONS}`,
-              "date DESC",
+               FROM replayed WHERE rate IS NULL
+               ORDER BY date DESC, id LIMIT ${MAX_LISTED_COLLECTIONS}`,
+              "date DESC, id",
             )} ELSE '[]' END AS unaccepted_collections
      FROM farmer_totals`,
     [...listReplayValues(scope, filters), JSON.stringify(outcomes)],
@@ -77,27 +78,40 @@ export async function selectImpact(db, scope, filters, outcomes) {
   return rows[0];
 }
 
-/** Returns the site's accepted and paid collections since `sinceDate` and on `payableDates`. */
+/**
+ * Returns the site's accepted and paid collections since `sinceDate` and on `payableDates`.
+ * `edit_difference` sums the audited edits, so that repricing does not count as one.
+ */
 export async function selectReviewCollections(db, scope, cycle, sinceDate, payableDates) {
   const { rows } = await db.query(
     `SELECT id, farmer_id, date, shift, litres, fat, rate, amount, source, status,
             CASE WHEN edit_count > 0 THEN (
-              SELECT old_values ->> 'amount' FROM audit_events a
+              SELECT sum((new_values ->> 'amount')::numeric - (old_values ->> 'amount')::numeric)
+              FROM audit_events a
               WHERE a.org_id = $1 AND a.record_id = c.id AND a.action = 'updated'
-              ORDER BY a.id LIMIT 1
-            ) END AS original_amount
+            ) END AS edit_difference
      FROM collections c
      WHERE org_id = $1 AND site_id = $2 AND status IN ('accepted', 'paid')
-       AND (date BETWEEN $3 AND $4 OR date = ANY($5))`,
+       AND (date BETWEEN $3 AND $4 OR date = ANY($5))
+     ORDER BY date, created_at, id`,
     [scope.orgId, cycle.site_id, sinceDate, cycle.end, payableDates],
   );
   return rows;
 }
 
-/** Returns `farmerIds` that have an account, and all farmers whose account ends like one of theirs. */
+/**
+ * Returns `farmerIds` that have an account, and all farmers whose account ends like one of theirs.
+ * `last_paid_at` is set only for a farmer whose bank details were changed.
+ */
 export async function selectBankDetails(db, scope, farmerIds) {
   const { rows } = await db.query(
-    `SELECT id, bank_account_enc, bank_changed_at FROM farmers
+    `SELECT id, bank_account_enc, bank_changed_at,
+            CASE WHEN bank_changed_at IS NOT NULL THEN (
+              SELECT max(c.finalised_at)
+              FROM receipts r JOIN cycles c ON c.org_id = r.org_id AND c.id = r.cycle_id
+              WHERE r.org_id = $1 AND r.farmer_id = f.id
+            ) END AS last_paid_at
+     FROM farmers f
      WHERE org_id = $1 AND bank_account_masked IN (
        SELECT bank_account_masked FROM farmers WHERE org_id = $1 AND id = ANY($2)
      )`,
