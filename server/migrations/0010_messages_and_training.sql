@@ -15,9 +15,11 @@ CREATE TABLE threads (
   -- These cascades remove empty threads only: messages restrict the deletion of their thread.
   FOREIGN KEY (org_id, user_id) REFERENCES users (org_id, id) ON DELETE CASCADE,
   FOREIGN KEY (org_id, site_id) REFERENCES sites ON DELETE CASCADE,
-  FOREIGN KEY (org_id, peer_id) REFERENCES users (org_id, id)
+  FOREIGN KEY (org_id, peer_id) REFERENCES users (org_id, id) ON DELETE CASCADE
 );
 CREATE INDEX threads_recency_index ON threads (org_id, last_message_at, id);
+CREATE INDEX threads_site_index ON threads (org_id, site_id);
+CREATE INDEX threads_peer_index ON threads (org_id, peer_id) WHERE peer_id IS NOT NULL;
 
 CREATE TABLE messages (
   org_id uuid NOT NULL,

@@ -33,10 +33,11 @@ const JOBS = [
   { name: "cleanup", intervalMs: 600_000, run: deleteExpiredRows },
 ];
 
+/** Runs the job at once, so that a process that restarts often still completes it. */
 async function repeatJob(context, { name, intervalMs, run }, signal) {
-  while (!signal.aborted) {
+  for (let delayMs = 0; !signal.aborted; delayMs = intervalMs) {
     try {
-      await setTimeout(intervalMs, undefined, { signal });
+      await setTimeout(delayMs, undefined, { signal });
       await run(context, signal);
     } catch (error) {
       if (!signal.aborted) context.logger.error({ err: error, job: name }, "Job failed");

@@ -1,4 +1,4 @@
-import { pipeline } from "node:stream/promises";
+import { finished, pipeline } from "node:stream/promises";
 import { BYTE_ORDER_MARK, formatCsvRows } from "@doodhbahi/domain/csv";
 import QueryStream from "pg-query-stream";
 import { ApiError } from "./errors.js";
@@ -34,7 +34,9 @@ async function streamQuery(pool, response, { fileName, query, columns, mapRow = 
     const rows = client.query(
       new QueryStream(query.text, query.values, { batchSize: ROWS_PER_CHUNK }),
     );
-    await Promise.race([pipeline(generateCsv(rows, columns, mapRow), response), connectionLoss]);
+    const transfer = pipeline(generateCsv(rows, columns, mapRow), response);
+    // While it awaits rows, the pipeline does not notice that the client disconnected.
+    await Promise.race([transfer, finished(response), connectionLoss]);
   } catch (error) {
     if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
   } finally {

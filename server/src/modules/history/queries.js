@@ -1,3 +1,4 @@
+import { isAcceptedOrPaid } from "@doodhbahi/domain/collectionRules";
 import {
   buildCountSum,
   buildLitresSum,
@@ -6,8 +7,7 @@ import {
   SUMMARY_SOURCE,
 } from "../reports/source.js";
 
-const FROM_COLLECTIONS = `
-  FROM collections c
+const JOIN_NAMES = `
   JOIN farmers f ON f.org_id = c.org_id AND f.id = c.farmer_id
   JOIN sites s ON s.org_id = c.org_id AND s.id = c.site_id`;
 const LIST_COLUMNS = "c.*, f.code AS farmer_code, f.name AS farmer_name, s.name AS site_name";
@@ -60,7 +60,7 @@ function listHistoryValues(scope, filters) {
 export async function selectCollection(db, scope, collectionId) {
   const { rows } = await db.query(
     `SELECT ${LIST_COLUMNS}, u.name AS operator_name, r.id AS receipt_id
-     ${FROM_COLLECTIONS}
+     FROM collections c ${JOIN_NAMES}
      JOIN users u ON u.org_id = c.org_id AND u.id = c.operator_id
      LEFT JOIN receipts r
        ON r.org_id = c.org_id AND r.cycle_id = c.cycle_id AND r.farmer_id = c.farmer_id
@@ -70,12 +70,27 @@ export async function selectCollection(db, scope, collectionId) {
   return rows[0];
 }
 
+const AFTER_CURSOR_PAGE = `
+  AND ($8::date IS NULL OR (c.date, c.created_at, c.id) < ($8, $9::timestamptz, $10::uuid))
+  ORDER BY c.date DESC, c.created_at DESC, c.id DESC LIMIT $11`;
+
+function buildPageQuery({ status, farmer_id }) {
+  const select = `SELECT * FROM collections c WHERE ${FILTER_CONDITION}`;
+  if (farmer_id || !isAcceptedOrPaid({ status })) return `${select} ${AFTER_CURSOR_PAGE}`;
+
+  // No index separates accepted from paid, so the summaries exclude the days without a match.
+  const [matchCount] = SUMMARY_TOTALS[status];
+  return `SELECT c.*
+          FROM (SELECT DISTINCT date FROM ${SUMMARY_SOURCE} WHERE ${matchCount} > 0
+                ORDER BY date DESC) days,
+               LATERAL (${select} AND c.date = days.date ${AFTER_CURSOR_PAGE}) c
+          ORDER BY days.date DESC, c.created_at DESC, c.id DESC LIMIT $11`;
+}
+
 export async function selectCollections(db, scope, { limit, cursor = [], ...filters }) {
   const { rows } = await db.query(
-    `SELECT ${LIST_COLUMNS} ${FROM_COLLECTIONS}
-     WHERE ${FILTER_CONDITION}
-       AND ($8::date IS NULL OR (c.date, c.created_at, c.id) < ($8, $9::timestamptz, $10::uuid))
-     ORDER BY c.date DESC, c.created_at DESC, c.id DESC LIMIT $11`,
+    `SELECT ${LIST_COLUMNS} FROM (${buildPageQuery(filters)}) c ${JOIN_NAMES}
+     ORDER BY c.date DESC, c.created_at DESC, c.id DESC`,
     // The cursor's date replaces `to`, so that the index scan starts at the cursor.
     [
       ...listHistoryValues(scope, { ...filters, to: cursor[0] ?? filters.to }),
@@ -112,7 +127,7 @@ export async function selectCollectionTotals(db, scope, filters) {
 export function buildExportQuery(scope, filters) {
   const selectList = Object.entries(EXPORT_COLUMNS).map(([name, column]) => `${column} AS ${name}`);
   return {
-    text: `SELECT ${selectList.join(", ")} ${FROM_COLLECTIONS}
+    text: `SELECT ${selectList.join(", ")} FROM collections c ${JOIN_NAMES}
            WHERE ${FILTER_CONDITION} ORDER BY c.date, c.created_at, c.id`,
     values: listHistoryValues(scope, filters),
   };

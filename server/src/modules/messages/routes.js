@@ -28,7 +28,8 @@ export function addMessageRoutes(router, context) {
     const query = parseInput(contactsQuerySchema, request.query);
     const users = await selectStaffUsers(pool, request.scope, { ...query, active: true });
     const contacts = users.map(({ id, name, role }) => ({ id, name, role }));
-    response.json(buildPage(contacts, query.limit, ({ name, id }) => [name, id]));
+    const page = buildPage(contacts, query.limit, ({ name, id }) => [name, id]);
+    response.json({ ...page, items: page.items.filter(({ id }) => id !== request.scope.userId) });
   });
 
   router.get("/threads", async (request, response) => {

@@ -1,5 +1,10 @@
 import { runInTransaction } from "../../db/transaction.js";
-import { ApiError, createFieldError, requireRecord } from "../../http/errors.js";
+import {
+  ApiError,
+  createFieldError,
+  mapConstraintError,
+  requireRecord,
+} from "../../http/errors.js";
 import { assertRole } from "../../http/scope.js";
 import { getFarmerInScope } from "../farmers/access.js";
 import { insertNotifications, markNotificationsRead } from "../notifications/queries.js";
@@ -59,43 +64,47 @@ async function listRecipientIds(db, scope, thread) {
   return [...new Set([thread.user_id, ...operatorIds, ...adminIds])];
 }
 
+async function notifyOfMessage(client, scope, thread, { sender_name, body }) {
+  const params = { sender_name, text: [...body].slice(0, MAX_NOTIFICATION_TEXT_LENGTH).join("") };
+  const recipientIds = await listRecipientIds(client, scope, thread);
+  await insertNotifications(
+    client,
+    scope,
+    recipientIds
+      .filter((id) => id !== scope.userId)
+      .map((user_id) => ({ user_id, event: "new_message", record_id: thread.id, params })),
+  );
+}
+
 /** `values.id` is an idempotency key. */
-export async function sendMessage({ pool, clock }, scope, values) {
-  const thread = await getThread(pool, scope, values.thread_id);
+export function sendMessage({ pool, clock }, scope, values) {
+  const createConflictError = () =>
+    new ApiError(409, "id_conflict", `id ${values.id} belongs to another message`);
+
   return runInTransaction(pool, async (client) => {
-    await queries.lockThread(client, scope, thread.id);
+    await queries.lockThread(client, scope, values.thread_id);
+    const thread = await getThread(client, scope, values.thread_id);
     const stored = await queries.selectMessage(client, scope, values.id);
-    if (stored && (stored.thread_id !== thread.id || stored.sender_id !== scope.userId)) {
-      throw new ApiError(409, "id_conflict", `id ${values.id} belongs to another message`);
-    }
+    if (stored && (stored.thread_id !== thread.id || stored.sender_id !== scope.userId))
+      throw createConflictError();
     if (stored) return { message: stored, isReplay: true };
 
-    await queries.insertMessage(client, scope, values, clock.now());
+    // The thread's lock does not exclude a concurrent use of the id in another thread.
+    await mapConstraintError(
+      queries.insertMessage(client, scope, values, clock.now()),
+      "messages_pkey",
+      createConflictError,
+    );
     const message = await queries.selectMessage(client, scope, values.id);
     await queries.upsertThreadRead(client, scope, thread.id, message.sequence_number);
-    const params = {
-      sender_name: message.sender_name,
-      text: [...message.body].slice(0, MAX_NOTIFICATION_TEXT_LENGTH).join(""),
-    };
-    const recipientIds = (await listRecipientIds(client, scope, thread)).filter(
-      (id) => id !== scope.userId,
-    );
-    await insertNotifications(
-      client,
-      scope,
-      recipientIds.map((user_id) => ({
-        user_id,
-        event: "new_message",
-        record_id: thread.id,
-        params,
-      })),
-    );
+    await notifyOfMessage(client, scope, thread, message);
     return { message, isReplay: false };
   });
 }
 
+/** The thread's notifications stay unread while it has a message after `sequenceNumber`. */
 export async function markThreadRead({ pool }, scope, threadId, sequenceNumber) {
   const { message_count } = await getThread(pool, scope, threadId);
   await queries.upsertThreadRead(pool, scope, threadId, Math.min(sequenceNumber, message_count));
-  await markNotificationsRead(pool, scope, threadId);
+  if (sequenceNumber >= message_count) await markNotificationsRead(pool, scope, threadId);
 }

@@ -1,7 +1,7 @@
 import { TZDate } from "@date-fns/tz";
 import { groupRecords } from "@doodhbahi/domain/records";
 import { getSitePath } from "@doodhbahi/domain/siteTree";
-import { getToday } from "../../clock.js";
+import { getDateInZone } from "../../clock.js";
 import { runOnce } from "../../db/jobRuns.js";
 import { selectOrganisationZones } from "../organisations/queries.js";
 import { selectDaySummaries, selectUnreportedShifts } from "../planning/queries.js";
@@ -72,16 +72,24 @@ async function insertDigests(client, scope, date, shift) {
   );
 }
 
-export async function sendDueDigests({ pool, clock }) {
-  for (const { id, time_zone } of await selectOrganisationZones(pool)) {
-    const hour = new TZDate(clock.now(), time_zone).getHours();
-    const shift = Object.keys(DIGEST_HOURS).findLast(
-      (candidate) => hour >= DIGEST_HOURS[candidate],
-    );
-    if (!shift) continue;
-    const date = getToday(clock, time_zone);
-    await runOnce(pool, `digest/${id}/${date}/${shift}`, (client) =>
-      insertDigests(client, { orgId: id }, date, shift),
-    );
+async function sendDueDigest({ pool, clock }, { id, time_zone }) {
+  const now = clock.now();
+  const hour = new TZDate(now, time_zone).getHours();
+  const shift = Object.keys(DIGEST_HOURS).findLast((candidate) => hour >= DIGEST_HOURS[candidate]);
+  if (!shift) return;
+  const date = getDateInZone(now, time_zone);
+  await runOnce(pool, `digest/${id}/${date}/${shift}`, (client) =>
+    insertDigests(client, { orgId: id }, date, shift),
+  );
+}
+
+/** A failure in one organisation does not withhold the digests of the others. */
+export async function sendDueDigests(context) {
+  for (const organisation of await selectOrganisationZones(context.pool)) {
+    try {
+      await sendDueDigest(context, organisation);
+    } catch (error) {
+      context.logger.error({ err: error, org_id: organisation.id }, "Digest failed");
+    }
   }
 }

@@ -1,15 +1,20 @@
+import { randomUUID } from "node:crypto";
+
 const MAX_UNREAD_COUNT = 100;
 
 /** @param notifications `{ user_id, event, record_id, params }` each; render.js lists the events */
 export async function insertNotifications(db, scope, notifications) {
   if (notifications.length === 0) return;
+  // The inbox orders rows of one millisecond by id, so ascending ids keep `notifications` in order.
+  const ids = notifications.map(() => randomUUID()).sort();
+  const rows = notifications.map((notification, index) => ({ ...notification, id: ids[index] }));
   await db.query({
     name: "insertNotifications",
-    text: `INSERT INTO notifications (org_id, user_id, event, record_id, params, is_push_pending)
-           SELECT $1, user_id, event, record_id, params,
+    text: `INSERT INTO notifications (org_id, id, user_id, event, record_id, params, is_push_pending)
+           SELECT $1, id, user_id, event, record_id, params,
                   EXISTS (SELECT FROM push_tokens t WHERE t.user_id = n.user_id)
            FROM json_populate_recordset(NULL::notifications, $2) n`,
-    values: [scope.orgId, JSON.stringify(notifications)],
+    values: [scope.orgId, JSON.stringify(rows)],
   });
 }
 

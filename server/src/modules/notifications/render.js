@@ -36,19 +36,24 @@ function describeSites({ names, count }, t) {
   return count > names.length ? t("sitesAndMore", { list, moreCount: count - names.length }) : list;
 }
 
+function describeRejectReason(reason, t) {
+  return REJECT_REASONS.includes(reason) ? t(`rejectReasons.${reason}`) : reason;
+}
+
+function describeMilk({ litres, fat, snf, amount, reject_reason }, t, formatters) {
+  const milk = t("milk", {
+    litres: formatters.formatNumber(litres),
+    fat: formatters.formatQuality(fat),
+    snf: formatters.formatQuality(snf),
+    amount: formatters.formatMoney(amount),
+  });
+  if (!reject_reason) return milk;
+  return t("rejectedMilk", { milk, reject_reason: describeRejectReason(reject_reason, t) });
+}
+
 /** Returns the display text of each placeholder that `params` can fill. */
-function formatParams(
-  params,
-  t,
-  { formatMoney, formatNumber, formatQuality, formatShortDate, formatDateRange },
-) {
-  const describeMilk = ({ litres, fat, snf, amount }) =>
-    t("milk", {
-      litres: formatNumber(litres),
-      fat: formatQuality(fat),
-      snf: formatQuality(snf),
-      amount: formatMoney(amount),
-    });
+function formatParams(params, t, formatters) {
+  const { formatMoney, formatNumber, formatShortDate, formatDateRange } = formatters;
   const digestLines = ["unreported", "rejecting"]
     .filter((topic) => params[topic]?.count > 0)
     .map((topic) => t(`digest.${topic}`, { sites: describeSites(params[topic], t) }));
@@ -60,14 +65,12 @@ function formatParams(
     milk_type: params.milk_type && t(`milkTypes.${params.milk_type}`),
     kind: params.kind && t(`ledgerKinds.${params.kind}`),
     method: params.method && t(`payoutMethods.${params.method}`),
-    reject_reason: REJECT_REASONS.includes(params.reject_reason)
-      ? t(`rejectReasons.${params.reject_reason}`)
-      : params.reject_reason,
+    reject_reason: describeRejectReason(params.reject_reason, t),
     bank_account: params.bank_account ?? "–",
     litres: formatNumber(params.litres),
     amount: formatMoney(params.amount),
-    milk: params.litres && describeMilk(params),
-    previous: params.previous && describeMilk(params.previous),
+    milk: params.litres && describeMilk(params, t, formatters),
+    previous: params.previous && describeMilk(params.previous, t, formatters),
     digest: digestLines.join("\n"),
   };
 }

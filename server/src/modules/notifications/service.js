@@ -5,11 +5,11 @@ import { renderNotification } from "./render.js";
 const PUSH_CONCURRENCY = 8;
 
 async function sendPush({ gateways, logger }, row) {
-  const { id, user_id, title, body, record_type, record_id } = renderNotification(row, row);
   try {
+    const { id, user_id, title, body, record_type, record_id } = renderNotification(row, row);
     await gateways.push?.send(user_id, title, body, { id, user_id, record_type, record_id });
   } catch (error) {
-    logger.warn({ err: error, notification_id: id }, "Push failed");
+    logger.warn({ err: error, notification_id: row.id }, "Push failed");
   }
 }
 
@@ -18,6 +18,6 @@ export async function sendPendingPushes(context, signal) {
   let rows;
   do {
     rows = await claimPendingPushes(context.pool, PUSH_CONCURRENCY);
-    await Promise.all(rows.map((row) => sendPush(context, row)));
+    await Promise.all(rows.filter((row) => !row.read).map((row) => sendPush(context, row)));
   } while (rows.length === PUSH_CONCURRENCY && !signal?.aborted);
 }

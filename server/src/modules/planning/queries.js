@@ -1,36 +1,44 @@
-import { listFilterValues, SUMMARY_SOURCE } from "../reports/source.js";
+import { SHIFTS } from "@doodhbahi/domain/constants";
+import { addDaysToDate } from "@doodhbahi/domain/dates";
+import { HAS_ACTIVE_FARMER, listFilterValues, SUMMARY_SOURCE } from "../reports/source.js";
+
+const ESTIMATE_DAY_COUNT = 7;
 
 export async function selectDaySummaries(db, scope, siteIds, date) {
   const { rows } = await db.query(
     `SELECT site_id, shift, milk_type, accepted_count, rejected_count, millilitres * 0.001 AS litres,
             fat_weight * 0.000001 AS fat_litres, snf_weight * 0.000001 AS snf_litres
-     FROM ${SUMMARY_SOURCE} WHERE accepted_count + rejected_count > 0`,
+     FROM ${SUMMARY_SOURCE}`,
     listFilterValues(scope, { siteIds, from: date, to: date }),
   );
   return rows;
 }
 
 /**
- * Returns the active sites that have nothing for a shift of `date` but reported that shift on
- * `day_count` of the 7 days before. `estimated_litres` is their mean over those days.
+ * Returns the shifts of `date` that an active site is expected to report and has not: those that it
+ * reported on `day_count` of the 7 days before, with their mean as `estimated_litres`, and both
+ * shifts of a site that has farmers but sent nothing in that time, with a `day_count` of 0.
  */
 export async function selectUnreportedShifts(db, scope, siteIds, date) {
+  const from = addDaysToDate(date, -ESTIMATE_DAY_COUNT);
   const { rows } = await db.query(
-    `SELECT site_id, s.name AS site_name, shift, day_count, estimated_litres
-     FROM (
-       SELECT site_id, shift, count(*)::int AS day_count,
-              round(avg(millilitres) * 0.001, 3) AS estimated_litres
-       FROM (
-         SELECT site_id, shift, date, sum(millilitres) AS millilitres FROM shift_summaries
-         WHERE org_id = $1 AND ($2::uuid[] IS NULL OR site_id = ANY($2))
-           AND date BETWEEN $3::date - 7 AND $3 AND accepted_count + rejected_count > 0
-         GROUP BY site_id, shift, date
-       ) days
-       GROUP BY site_id, shift HAVING max(date) < $3
-     ) unreported
-     JOIN sites s ON s.org_id = $1 AND s.id = site_id AND s.active
+    `WITH recent AS (
+       SELECT site_id, shift, max(date) AS last_date, count(*)::int AS day_count,
+              avg(millilitres) AS millilitres
+       FROM (SELECT site_id, shift, date, sum(millilitres) AS millilitres
+             FROM ${SUMMARY_SOURCE} GROUP BY site_id, shift, date) days
+       GROUP BY site_id, shift
+     )
+     SELECT s.id AS site_id, s.name AS site_name, expected.shift, coalesce(day_count, 0) AS day_count,
+            round(coalesce(millilitres, 0) * 0.001, 3) AS estimated_litres
+     FROM sites s
+     LEFT JOIN recent ON recent.site_id = s.id
+     JOIN unnest($6::text[]) AS expected (shift)
+       ON recent.shift IS NULL OR recent.shift = expected.shift
+     WHERE s.org_id = $1 AND s.active AND ($2::uuid[] IS NULL OR s.id = ANY($2))
+       AND (last_date < $4 OR last_date IS NULL AND ${HAS_ACTIVE_FARMER})
      ORDER BY estimated_litres DESC, s.name`,
-    [scope.orgId, siteIds, date],
+    [...listFilterValues(scope, { siteIds, from, to: date }), SHIFTS],
   );
   return rows;
 }

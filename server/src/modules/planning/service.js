@@ -11,6 +11,9 @@ import { selectSiteTree } from "../sites/queries.js";
 import { resolveSiteFilter } from "../sites/service.js";
 import { selectDaySummaries, selectUnreportedShifts } from "./queries.js";
 
+// A week more than the forecast needs tells a day without milk from the start of collection.
+const HISTORY_DAY_COUNT = FORECAST_HISTORY_DAYS + 7;
+
 function sumIntake(summaries = [], unreportedSites = []) {
   const sumKilograms = (field) =>
     Big(sumField(summaries, field, 6))
@@ -63,7 +66,7 @@ export async function getPlan({ pool, clock }, scope, siteId) {
     selectUnreportedShifts(pool, scope, siteIds, date),
     selectPeriodTotals(pool, scope, {
       siteIds,
-      from: addDaysToDate(date, -FORECAST_HISTORY_DAYS),
+      from: addDaysToDate(date, -HISTORY_DAY_COUNT),
       to: addDaysToDate(date, -1),
     }),
   ]);

@@ -3,7 +3,9 @@ import {
   buildLitresSum,
   buildMoneySum,
   buildWeightedAverage,
+  HAS_ACTIVE_FARMER,
   listFilterValues,
+  RANGE_DATES,
   SUMMARY_SOURCE,
 } from "./source.js";
 
@@ -25,8 +27,7 @@ export async function selectPeriodTotals(db, scope, filters) {
               json_build_object('date', date, 'litres', (coalesce(millilitres, 0) * 0.001)::text)
               ORDER BY date
             ) AS trend
-     FROM (SELECT $3::date + generate_series(0, $4::date - $3::date) AS date) dates
-     LEFT JOIN days USING (date)`,
+     FROM ${RANGE_DATES} LEFT JOIN days USING (date)`,
     listFilterValues(scope, filters),
   );
   return rows[0];
@@ -35,16 +36,15 @@ export async function selectPeriodTotals(db, scope, filters) {
 /** A site is expected to report if it is active and has an active farmer. */
 export async function selectSiteCounts(db, scope, { siteIds, shift }, date) {
   const { rows } = await db.query(
-    `SELECT count(*)::int AS active_site_count, count(expected.id)::int AS expected_site_count,
-            count(expected.id) FILTER (WHERE s.id IN (
-              SELECT site_id FROM ${SUMMARY_SOURCE} WHERE accepted_count + rejected_count > 0
-            ))::int AS reported_site_count
-     FROM sites s
-     LEFT JOIN LATERAL (
-       SELECT id FROM farmers WHERE org_id = $1 AND site_id = s.id AND active
-       ORDER BY code_key LIMIT 1
-     ) expected ON true
-     WHERE s.org_id = $1 AND s.active AND ($2::uuid[] IS NULL OR s.id = ANY($2))`,
+    `WITH active_sites AS MATERIALIZED (
+       SELECT ${HAS_ACTIVE_FARMER} AS is_expected,
+              id IN (SELECT site_id FROM ${SUMMARY_SOURCE}) AS has_reported
+       FROM sites s WHERE org_id = $1 AND active AND ($2::uuid[] IS NULL OR id = ANY($2))
+     )
+     SELECT count(*)::int AS active_site_count,
+            count(*) FILTER (WHERE is_expected)::int AS expected_site_count,
+            count(*) FILTER (WHERE is_expected AND has_reported)::int AS reported_site_count
+     FROM active_sites`,
     listFilterValues(scope, { siteIds, shift, from: date, to: date }),
   );
   return rows[0];

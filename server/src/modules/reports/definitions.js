@@ -1,5 +1,6 @@
 // A report maps each `group_by` value to `{ keySql, from, columns }`: its rows are
-// SELECT keySql, columns FROM from GROUP BY keySql. The first grouping is the default.
+// SELECT keySql, columns FROM from GROUP BY keySql. The first grouping is the default. Its totals
+// are the same columns over `totalsFrom`, which defaults to `from`.
 import { QUALITY_BAND_STARTS } from "@doodhbahi/domain/qualityBands";
 import {
   buildCountSum,
@@ -8,6 +9,7 @@ import {
   buildWeightedAverage,
   FARMER_SOURCE,
   FILTER_CONDITION,
+  RANGE_DATES,
   SUMMARY_SOURCE,
 } from "./source.js";
 
@@ -21,6 +23,17 @@ const PRODUCTION_COLUMNS = {
   collection_count: buildCountSum("accepted_count"),
   amount: buildMoneySum("paise"),
 };
+
+const DAILY_SOURCE = `${RANGE_DATES} LEFT JOIN (
+  SELECT date, sum(millilitres) AS millilitres, sum(fat_weight) AS fat_weight,
+         sum(snf_weight) AS snf_weight, sum(accepted_count) AS accepted_count, sum(paise) AS paise
+  FROM ${SUMMARY_SOURCE} GROUP BY date
+) days USING (date)`;
+
+/** Reads the collections of only the farmers on one page, and the totals from the summaries. */
+function defineFarmerGrouping(columns, from = FARMER_SOURCE, totalsFrom = SUMMARY_SOURCE) {
+  return { keySql: "farmer_id", from, totalsFrom, columns, isAggregatedPerFarmer: true };
+}
 
 function defineBandGrouping(measurement) {
   const bands = QUALITY_BAND_STARTS[measurement].map((start, index) => ({
@@ -44,29 +57,40 @@ const REJECTIONS = {
  * Joins the milk value of the range to the receipts of the cycles that overlap it. A receipt covers
  * both shifts, so the shift filter applies to amount and amount_payable only.
  */
-function definePaymentGrouping(keySql, milkSource, receiptSelect) {
-  return {
-    keySql,
-    from: `(SELECT ${keySql}, sum(paise) AS paise, sum(unpaid_paise) AS unpaid_paise
-            FROM ${milkSource} GROUP BY 1) milk
-           FULL JOIN (
-             ${receiptSelect}
-             WHERE c.org_id = $1 AND ($2::uuid[] IS NULL OR c.site_id = ANY($2))
-               AND c."end" >= $3 AND c.start <= $4 AND c.status = 'finalised'
-             GROUP BY 1
-           ) receipted (${keySql}, gross, additions, deductions, net, paid_out) USING (${keySql})`,
-    columns: {
-      amount: buildMoneySum("paise"),
-      amount_payable: buildMoneySum("unpaid_paise"),
-      ...Object.fromEntries(
-        ["gross", "additions", "deductions", "net", "paid_out"].map((column) => [
-          column,
-          `coalesce(sum(${column}), 0.00)`,
-        ]),
-      ),
-    },
-  };
+function buildPaymentSource(keySql, milkSource, receiptSelect) {
+  return `(SELECT ${keySql}, sum(paise) AS paise, sum(unpaid_paise) AS unpaid_paise
+           FROM ${milkSource} GROUP BY 1) milk
+          FULL JOIN (
+            ${receiptSelect}
+            WHERE c.org_id = $1 AND ($2::uuid[] IS NULL OR c.site_id = ANY($2))
+              AND c."end" >= $3 AND c.start <= $4 AND c.receipt_count > 0
+            GROUP BY 1
+          ) receipted (${keySql}, gross, additions, deductions, net, paid_out) USING (${keySql})`;
 }
+
+const SITE_PAYMENT_SOURCE = buildPaymentSource(
+  "site_id",
+  SUMMARY_SOURCE,
+  `SELECT site_id, sum(gross), sum(additions), sum(deductions), sum(net), sum(paid_out)
+   FROM cycles c`,
+);
+const FARMER_PAYMENT_SOURCE = buildPaymentSource(
+  "farmer_id",
+  FARMER_SOURCE,
+  `SELECT farmer_id, sum(r.gross), sum(r.additions), sum(r.deductions), sum(r.net),
+          sum(r.net) FILTER (WHERE payout_status = 'completed')
+   FROM cycles c JOIN receipts r ON r.org_id = c.org_id AND r.cycle_id = c.id`,
+);
+const PAYMENT_COLUMNS = {
+  amount: buildMoneySum("paise"),
+  amount_payable: buildMoneySum("unpaid_paise"),
+  ...Object.fromEntries(
+    ["gross", "additions", "deductions", "net", "paid_out"].map((column) => [
+      column,
+      `coalesce(sum(${column}), 0.00)`,
+    ]),
+  ),
+};
 
 const OPERATIONS_COLUMNS = {
   collection_count: buildCountSum("accepted_count + rejected_count"),
@@ -78,31 +102,20 @@ const OPERATIONS_COLUMNS = {
 
 export const REPORTS = {
   production: {
-    day: { keySql: "date", from: SUMMARY_SOURCE, columns: PRODUCTION_COLUMNS },
+    day: { keySql: "date", from: DAILY_SOURCE, columns: PRODUCTION_COLUMNS },
     site: { keySql: "site_id", from: SUMMARY_SOURCE, columns: PRODUCTION_COLUMNS },
     milk_type: { keySql: "milk_type", from: SUMMARY_SOURCE, columns: PRODUCTION_COLUMNS },
-    farmer: { keySql: "farmer_id", from: FARMER_SOURCE, columns: PRODUCTION_COLUMNS },
+    farmer: defineFarmerGrouping(PRODUCTION_COLUMNS),
   },
   quality: {
     fat: defineBandGrouping("fat"),
     snf: defineBandGrouping("snf"),
     site: { keySql: "site_id", from: SUMMARY_SOURCE, columns: QUALITY_COLUMNS },
-    farmer: { keySql: "farmer_id", from: FARMER_SOURCE, columns: QUALITY_COLUMNS },
+    farmer: defineFarmerGrouping(QUALITY_COLUMNS),
   },
   payments: {
-    site: definePaymentGrouping(
-      "site_id",
-      SUMMARY_SOURCE,
-      `SELECT site_id, sum(gross), sum(additions), sum(deductions), sum(net), sum(paid_out)
-       FROM cycles c`,
-    ),
-    farmer: definePaymentGrouping(
-      "farmer_id",
-      FARMER_SOURCE,
-      `SELECT farmer_id, sum(r.gross), sum(r.additions), sum(r.deductions), sum(r.net),
-              sum(r.net) FILTER (WHERE payout_status = 'completed')
-       FROM cycles c JOIN receipts r ON r.org_id = c.org_id AND r.cycle_id = c.id`,
-    ),
+    site: { keySql: "site_id", from: SITE_PAYMENT_SOURCE, columns: PAYMENT_COLUMNS },
+    farmer: defineFarmerGrouping(PAYMENT_COLUMNS, FARMER_PAYMENT_SOURCE, SITE_PAYMENT_SOURCE),
   },
   rejections: {
     reason: { keySql: "reject_reason", ...REJECTIONS },
@@ -116,6 +129,7 @@ export const REPORTS = {
       from: `(SELECT id AS site_id FROM sites
               WHERE org_id = $1 AND ($2::uuid[] IS NULL OR id = ANY($2))) sites
              LEFT JOIN ${SUMMARY_SOURCE} USING (site_id)`,
+      totalsFrom: SUMMARY_SOURCE,
       columns: OPERATIONS_COLUMNS,
       // These do not add up across shifts, so they are computed for the rows of one page only.
       pageColumns: {
@@ -133,6 +147,6 @@ export const REPORTS = {
         ) served)`,
       },
     },
-    farmer: { keySql: "farmer_id", from: FARMER_SOURCE, columns: OPERATIONS_COLUMNS },
+    farmer: defineFarmerGrouping(OPERATIONS_COLUMNS),
   },
 };

@@ -1,4 +1,4 @@
-import { reasonSchema } from "@doodhbahi/domain/schemas/fields";
+import { describeCheck, idSchema, reasonSchema } from "@doodhbahi/domain/schemas/fields";
 import { reportFiltersSchema } from "@doodhbahi/domain/schemas/reports";
 import { z } from "zod";
 import { sendCsv } from "../../http/csv.js";
@@ -6,16 +6,27 @@ import { createPageSchema } from "../../http/pagination.js";
 import { requireRole } from "../../http/scope.js";
 import { parseInput } from "../../http/validation.js";
 import { REPORTS } from "./definitions.js";
+import { isGroupedByRecord } from "./queries.js";
 import { getDashboard, getReport, prepareReportFile } from "./service.js";
 
-function createReportQuerySchema(groupNames) {
-  return reportFiltersSchema.safeExtend({
-    // A reject reason is the longest name or key of a row.
-    ...createPageSchema([reasonSchema, reasonSchema]).shape,
-    group_by: z.enum(groupNames).default(groupNames[0]),
-    include_descendants: z.stringbool().optional(),
-    format: z.enum(["json", "csv"]).optional(),
-  });
+function createReportQuerySchema(groupings) {
+  const groupNames = Object.keys(groupings);
+  return reportFiltersSchema
+    .safeExtend({
+      // A reject reason is the longest name or key of a row.
+      ...createPageSchema([reasonSchema, reasonSchema]).shape,
+      group_by: z.enum(groupNames).default(groupNames[0]),
+      include_descendants: z.stringbool().optional(),
+      format: z.enum(["json", "csv"]).optional(),
+    })
+    .refine(
+      ({ group_by, cursor }) =>
+        !cursor || !isGroupedByRecord(groupings[group_by]) || idSchema.safeParse(cursor[1]).success,
+      {
+        ...describeCheck("invalid", "must be a next_cursor value of this group_by", ["cursor"]),
+        when: ({ issues }) => issues.length === 0,
+      },
+    );
 }
 
 export function addReportRoutes(router, context) {
@@ -28,7 +39,7 @@ export function addReportRoutes(router, context) {
   });
 
   for (const [reportName, groupings] of Object.entries(REPORTS)) {
-    const querySchema = createReportQuerySchema(Object.keys(groupings));
+    const querySchema = createReportQuerySchema(groupings);
 
     router.get(`/reports/${reportName}`, requireReader, async (request, response) => {
       const query = parseInput(querySchema, request.query);

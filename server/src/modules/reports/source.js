@@ -6,12 +6,24 @@ export const FILTER_CONDITION = `
   org_id = $1 AND ($2::uuid[] IS NULL OR site_id = ANY($2)) AND date BETWEEN $3 AND $4
   AND ($5::text IS NULL OR shift = $5)`;
 
-export const SUMMARY_SOURCE = `(SELECT * FROM shift_summaries WHERE ${FILTER_CONDITION}) source`;
+/** Omits the summaries of shifts whose collections are all voided. */
+export const SUMMARY_SOURCE = `(
+  SELECT * FROM shift_summaries WHERE ${FILTER_CONDITION} AND (accepted_count > 0 OR rejected_count > 0)
+) source`;
 
 export const FARMER_SOURCE = `(
   SELECT farmer_id, ${MEASURE_AGGREGATES} FROM collections
   WHERE ${FILTER_CONDITION} AND status <> 'voided' GROUP BY farmer_id
 ) source`;
+
+/** One row for each `date` of the range. */
+export const RANGE_DATES =
+  "(SELECT $3::date + generate_series(0, $4::date - $3::date) AS date) dates";
+
+/** A condition on the site `s`. Unlike EXISTS, it is never planned as a scan of all farmers. */
+export const HAS_ACTIVE_FARMER = `(
+  SELECT id FROM farmers WHERE org_id = $1 AND site_id = s.id AND active ORDER BY code_key LIMIT 1
+) IS NOT NULL`;
 
 export function listFilterValues(scope, { siteIds, from, to, shift }) {
   return [scope.orgId, siteIds, from, to, shift];

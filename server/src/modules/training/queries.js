@@ -1,3 +1,5 @@
+const ARTICLE_COLUMNS = "*, false AS is_built_in";
+
 /** Merges `builtInArticles` with the organisation's own, which are listed in every language. */
 export async function selectArticleTitles(db, scope, builtInArticles, { limit, cursor = [] }) {
   const { rows } = await db.query(
@@ -21,17 +23,17 @@ export async function selectArticleTitles(db, scope, builtInArticles, { limit, c
 }
 
 export async function selectArticle(db, scope, articleId) {
-  const { rows } = await db.query("SELECT * FROM training_articles WHERE org_id = $1 AND id = $2", [
-    scope.orgId,
-    articleId,
-  ]);
+  const { rows } = await db.query(
+    `SELECT ${ARTICLE_COLUMNS} FROM training_articles WHERE org_id = $1 AND id = $2`,
+    [scope.orgId, articleId],
+  );
   return rows[0];
 }
 
 export async function insertArticle(db, scope, { title, body_markdown, language }) {
   const { rows } = await db.query(
     `INSERT INTO training_articles (org_id, title, body_markdown, language)
-     VALUES ($1, $2, $3, $4) RETURNING *`,
+     VALUES ($1, $2, $3, $4) RETURNING ${ARTICLE_COLUMNS}`,
     [scope.orgId, title, body_markdown, language],
   );
   return rows[0];
@@ -42,7 +44,7 @@ export async function updateArticle(db, scope, articleId, { title, body_markdown
     `UPDATE training_articles
      SET title = coalesce($3, title), body_markdown = coalesce($4, body_markdown),
          language = coalesce($5, language)
-     WHERE org_id = $1 AND id = $2 RETURNING *`,
+     WHERE org_id = $1 AND id = $2 RETURNING ${ARTICLE_COLUMNS}`,
     [scope.orgId, articleId, title, body_markdown, language],
   );
   return rows[0];
