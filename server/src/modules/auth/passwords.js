@@ -1,7 +1,8 @@
 import argon2 from "argon2";
 
-// OWASP's Argon2id parameters: 19 MiB, 2 iterations, 1 lane.
-const HASH_OPTIONS = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+// Of OWASP's equivalent Argon2id settings, this is the one above 32 MiB. glibc returns a block of
+// that size to the system, whereas it would keep a smaller one resident in each worker thread.
+const HASH_OPTIONS = { memoryCost: 46 * 1024, timeCost: 1, parallelism: 1 };
 
 export function hashPassword(password) {
   return argon2.hash(password, HASH_OPTIONS);
