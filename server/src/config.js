@@ -1,5 +1,5 @@
 import express from "express";
-import { isSupportedCountry } from "libphonenumber-js";
+import { isSupportedCountry } from "libphonenumber-js/max";
 import { z } from "zod";
 
 const ENCRYPTION_KEY_BYTES = 32;

@@ -103,8 +103,8 @@ describe("saving a farmer", () => {
     assert.equal(farmer.phone, "+919712345678");
   });
 
-  test("refuses a phone with too few digits", async () => {
-    const { body } = await postFarmer(await createSite(admin), { phone: "9712345" });
+  test("refuses a phone outside the country's numbering plan", async () => {
+    const { body } = await postFarmer(await createSite(admin), { phone: "12345678" });
 
     assert.deepEqual(body.error.fields, { phone: "invalid_phone" });
   });

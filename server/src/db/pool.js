@@ -28,6 +28,8 @@ export function createPool(databaseUrl, logger, { socketTimeoutMs = 0 } = {}) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // JIT compilation takes several times longer than the report queries that trigger it.
+    options: "-c jit=off",
     stream: () => createSocket(socketTimeoutMs),
   });
   // Without listeners, a dropped connection (idle or checked out) would crash the process.

@@ -1,6 +1,7 @@
 import { idSchema } from "@doodhbahi/domain/schemas/fields";
 import { classifyIssue } from "@doodhbahi/domain/schemas/issues";
-import { parsePhoneNumberFromString } from "libphonenumber-js";
+// The default metadata checks little more than the length of a number.
+import { parsePhoneNumberFromString } from "libphonenumber-js/max";
 import { z } from "zod";
 import { ApiError, createFieldError } from "./errors.js";
 
