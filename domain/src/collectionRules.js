@@ -1,10 +1,11 @@
+import { MEASUREMENTS } from "./constants.js";
 import { AUTO_REJECT_REASONS } from "./pricing.js";
 
 export const MANUAL_REJECT_REASONS = ["sour", "dirty", "bad_smell", "adulterated", "antibiotics"];
 /** The reasons that have translations. Any other `reject_reason` is the operator's own text. */
 export const REJECT_REASONS = [...AUTO_REJECT_REASONS, ...MANUAL_REJECT_REASONS];
 
-const QUALITY_FIELDS = ["fat", "snf", "clr", "water_pct"];
+const FIELD_BY_AUTO_REJECT_REASON = { low_fat: "fat", low_snf: "snf", high_water: "water_pct" };
 const OPERATOR_CORRECTION_WINDOW_MS = 24 * 60 * 60 * 1000;
 
 /** Returns the key under which a farmer may have one accepted collection. */
@@ -14,6 +15,12 @@ export function getFarmerShiftKey({ farmer_id, date, shift }) {
 
 export function isAcceptedOrPaid({ status }) {
   return status === "accepted" || status === "paid";
+}
+
+/** Returns `collection` with the corrections that were approved after a receipt listed it. */
+export function mergeCorrectedValues(collection) {
+  const { corrected_values } = collection;
+  return corrected_values ? { ...collection, ...corrected_values } : collection;
 }
 
 /** Returns the error code that forbids `user` to edit or void `collection`, or null. */
@@ -33,13 +40,12 @@ export function isCorrection({ operation }) {
 
 /** Returns `stored` with the measurements of `update`. The result needs to be priced again. */
 export function mergeUpdate(stored, update) {
-  const changedFields = ["litres", ...QUALITY_FIELDS].filter(
+  const changedFields = Object.keys(MEASUREMENTS).filter(
     (field) => update[field] !== undefined && update[field] !== stored[field],
   );
-  // Corrected quality values are checked again; a manual rejection stays until it is cleared.
-  const isRechecked =
-    AUTO_REJECT_REASONS.includes(stored.reject_reason) &&
-    changedFields.some((field) => QUALITY_FIELDS.includes(field));
+  // An automatic rejection is checked again only if the value that caused it is corrected. A manual
+  // rejection stays until it is cleared.
+  const isRechecked = changedFields.includes(FIELD_BY_AUTO_REJECT_REASON[stored.reject_reason]);
   const keptRejectReason = isRechecked ? null : stored.reject_reason;
   return {
     ...stored,

@@ -15,5 +15,6 @@ export function indexById(records) {
 
 /** Returns the distinct values of `field`, without null and undefined. */
 export function listDistinct(records, field) {
-  return [...new Set(records.flatMap((record) => record[field] ?? []))];
+  const values = new Set(records.map((record) => record[field]));
+  return [...values].filter((value) => value !== null && value !== undefined);
 }

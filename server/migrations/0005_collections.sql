@@ -27,6 +27,9 @@ CREATE TABLE collections (
   operator_id uuid NOT NULL,
   -- The cycle whose receipt lists this paid or rejected collection.
   cycle_id uuid,
+  -- The values and status after corrections that were approved once a receipt listed this row. The
+  -- other columns stay as the receipt shows them, and ledger entries settle the difference.
+  corrected_values jsonb,
   created_at timestamptz(3) NOT NULL,
   CHECK (status <> 'paid' OR cycle_id IS NOT NULL),
   PRIMARY KEY (org_id, id),

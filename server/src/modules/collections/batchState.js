@@ -4,6 +4,7 @@ import {
   getFarmerShiftKey,
   isAcceptedOrPaid,
   isCorrection,
+  mergeCorrectedValues,
 } from "@doodhbahi/domain/collectionRules";
 import { indexById, listDistinct } from "@doodhbahi/domain/records";
 import { getLatestDate } from "../../clock.js";
@@ -11,7 +12,6 @@ import { lockSites } from "../../db/locks.js";
 import { insertAuditEvents } from "../audit/queries.js";
 import { insertNotifications } from "../notifications/queries.js";
 import { loadPricingData } from "../rateCharts/pricingData.js";
-import { refreshShiftSummaries } from "../shiftSummaries/queries.js";
 import { buildAuditEvent, buildNotification, isAudited } from "./events.js";
 import * as queries from "./queries.js";
 
@@ -19,7 +19,8 @@ function storeCollection(state, collection) {
   state.collectionsById.set(collection.id, collection);
   const key = getFarmerShiftKey(collection);
   const acceptedIds = state.acceptedIdsByFarmerShift.get(key) ?? new Set();
-  if (isAcceptedOrPaid(collection)) acceptedIds.add(collection.id);
+  const isAccepted = [collection, mergeCorrectedValues(collection)].some(isAcceptedOrPaid);
+  if (isAccepted) acceptedIds.add(collection.id);
   else acceptedIds.delete(collection.id);
   state.acceptedIdsByFarmerShift.set(key, acceptedIds);
 }
@@ -67,14 +68,19 @@ export async function loadBatchState(client, scope, clock, operations) {
 
 /** Records that `operation` produced `collection`, for later operations and for saveBatchState. */
 export function recordChange(state, operation, collection) {
+  const previous = state.collectionsById.get(collection.id);
   state.changes.push({
     operation,
-    previous: state.collectionsById.get(collection.id),
-    collection,
+    previous: previous && mergeCorrectedValues(previous),
+    collection: mergeCorrectedValues(collection),
     farmer: state.farmersById.get(collection.farmer_id),
   });
   if (operation.operation_id) state.appliedOperationIds.add(operation.operation_id);
   storeCollection(state, collection);
+}
+
+function isInOneEntryIndex(collection) {
+  return isAcceptedOrPaid(collection) && !collection.is_second_entry;
 }
 
 export async function saveBatchState({ client, scope, changes, collectionsById }) {
@@ -89,9 +95,9 @@ export async function saveBatchState({ client, scope, changes, collectionsById }
   await queries.updateCollections(
     client,
     scope,
-    updated.filter((row) => !isAcceptedOrPaid(row)),
+    updated.filter((row) => !isInOneEntryIndex(row)),
   );
-  await queries.updateCollections(client, scope, updated.filter(isAcceptedOrPaid));
+  await queries.updateCollections(client, scope, updated.filter(isInOneEntryIndex));
   await queries.insertCollections(
     client,
     scope,
@@ -99,7 +105,6 @@ export async function saveBatchState({ client, scope, changes, collectionsById }
   );
 
   await queries.insertAppliedOperationIds(client, scope, listDistinct(operations, "operation_id"));
-  await refreshShiftSummaries(client, scope, collections);
   await insertAuditEvents(client, scope, changes.filter(isAudited).map(buildAuditEvent));
   await insertNotifications(client, scope, changes.map(buildNotification));
 }

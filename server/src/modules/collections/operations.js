@@ -79,6 +79,7 @@ async function buildNewCollection(state, operation) {
     // Only an approved override request sets operation.operator_id; the schemas strip a client's.
     operator_id: operation.operator_id ?? state.scope.userId,
     cycle_id: null,
+    corrected_values: null,
     created_at: resolveTimestamp(operation.created_at, state.now),
   };
   Object.assign(
@@ -92,7 +93,7 @@ async function buildNewCollection(state, operation) {
   return collection;
 }
 
-export async function buildUpdatedCollection(state, stored, operation) {
+async function buildUpdatedCollection(state, stored, operation) {
   const collection = {
     ...mergeUpdate(stored, operation),
     edit_count: stored.edit_count + 1,
@@ -113,6 +114,17 @@ export async function buildUpdatedCollection(state, stored, operation) {
   if (stored.status === "rejected")
     collection.is_second_entry = resolveDuplicate(state, collection, operation);
   return collection;
+}
+
+/** Returns `stored` after the update or void `operation`. */
+export async function buildCorrectedCollection(state, stored, operation) {
+  if (operation.operation === "void") return { ...stored, status: "voided" };
+  return buildUpdatedCollection(state, stored, operation);
+}
+
+export function createCorrectionError(errorCode, collectionId) {
+  const { status, message } = CORRECTION_ERRORS[errorCode];
+  return new ApiError(status, errorCode, `collection ${collectionId} ${message}`);
 }
 
 async function applyCreation(state, operation) {
@@ -147,15 +159,8 @@ async function applyCorrection(state, operation) {
     { id: scope.userId, role: scope.role },
     resolveTimestamp(operation.performed_at, now),
   );
-  if (errorCode) {
-    const { status, message } = CORRECTION_ERRORS[errorCode];
-    throw new ApiError(status, errorCode, `collection ${stored.id} ${message}`);
-  }
-  const collection =
-    operation.operation === "void"
-      ? { ...stored, status: "voided" }
-      : await buildUpdatedCollection(state, stored, operation);
-  return { collection, isReplay: false };
+  if (errorCode) throw createCorrectionError(errorCode, stored.id);
+  return { collection: await buildCorrectedCollection(state, stored, operation), isReplay: false };
 }
 
 /** Applies `operation` to the batch `state`. A refusal throws and leaves `state` unchanged. */

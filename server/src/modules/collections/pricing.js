@@ -3,6 +3,11 @@ import { ApiError, requireRecord } from "../../http/errors.js";
 import { attachCells } from "../rateCharts/cells.js";
 import { loadChartInForce } from "../rateCharts/pricingData.js";
 
+function loadChart({ db, scope, charts }, chartId) {
+  const chart = charts.find(({ id }) => id === chartId);
+  return attachCells(db, scope, requireRecord(chart, "rate chart", chartId));
+}
+
 /**
  * Prices `collection` by the chart in force. Milk that was accepted under `earlierChartId` is
  * already in the tank, so if the chart in force does not accept it, it is never silently rejected:
@@ -13,18 +18,16 @@ export async function calculatePrice(
   collection,
   { earlierChartId, isEarlierChartAllowed },
 ) {
+  // A collection on a receipt is never repriced, so its corrections use the receipt's chart.
+  if (collection.cycle_id && earlierChartId)
+    return priceCollection(collection, await loadChart(pricingData, earlierChartId));
+
   const chart = await loadChartInForce(pricingData, collection);
   if (!earlierChartId || earlierChartId === chart?.id) return priceCollection(collection, chart);
 
-  const { db, scope, charts } = pricingData;
-  const earlierChart = requireRecord(
-    charts.find(({ id }) => id === earlierChartId),
-    "rate chart",
-    earlierChartId,
-  );
+  const earlierChart = await loadChart(pricingData, earlierChartId);
   const earlierPrice =
-    !findAcceptedPrice(collection, chart) &&
-    findAcceptedPrice(collection, await attachCells(db, scope, earlierChart));
+    !findAcceptedPrice(collection, chart) && findAcceptedPrice(collection, earlierChart);
   if (!earlierPrice) return priceCollection(collection, chart);
   if (isEarlierChartAllowed) return earlierPrice;
   throw new ApiError(

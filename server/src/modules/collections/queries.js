@@ -1,3 +1,5 @@
+import { buildSummaryAddition, refreshShiftSummaries } from "../shiftSummaries/queries.js";
+
 const MUTABLE_COLUMNS = [
   "litres",
   "fat",
@@ -13,9 +15,17 @@ const MUTABLE_COLUMNS = [
   "is_override",
   "is_second_entry",
   "edit_count",
+  "corrected_values",
 ];
 const COLUMNS = `id, site_id, farmer_id, date, shift, milk_type, operator_id, cycle_id, created_at,
   ${MUTABLE_COLUMNS.join(", ")}`;
+
+const INSERT_COLLECTIONS = `
+  WITH inserted AS (
+    INSERT INTO collections (org_id, ${COLUMNS})
+    SELECT $1, ${COLUMNS} FROM json_populate_recordset(NULL::collections, $2) RETURNING *
+  )
+  ${buildSummaryAddition("inserted")}`;
 
 export async function selectCollectionKeys(db, scope, collectionIds) {
   if (collectionIds.length === 0) return [];
@@ -58,16 +68,17 @@ export async function selectBatchFarmers(db, scope, farmerIds) {
   return rows;
 }
 
+/** Also updates the shift summaries. Call it under the site lock. */
 export async function insertCollections(db, scope, collections) {
   if (collections.length === 0) return;
   await db.query({
     name: "insertCollections",
-    text: `INSERT INTO collections (org_id, ${COLUMNS})
-           SELECT $1, ${COLUMNS} FROM json_populate_recordset(NULL::collections, $2)`,
+    text: INSERT_COLLECTIONS,
     values: [scope.orgId, JSON.stringify(collections)],
   });
 }
 
+/** Also updates the shift summaries. Call it under the site lock. */
 export async function updateCollections(db, scope, collections) {
   if (collections.length === 0) return;
   await db.query(
@@ -77,6 +88,7 @@ export async function updateCollections(db, scope, collections) {
      WHERE c.org_id = $1 AND c.id = changed.id`,
     [scope.orgId, JSON.stringify(collections)],
   );
+  await refreshShiftSummaries(db, scope, collections);
 }
 
 export async function selectAppliedOperationIds(db, scope, operationIds) {

@@ -1,5 +1,6 @@
 import { listDistinct } from "@doodhbahi/domain/records";
 import { operationSchema } from "@doodhbahi/domain/schemas/collections";
+import { z } from "zod";
 import { runInTransaction } from "../../db/transaction.js";
 import { convertToRefusal } from "../../http/errorHandler.js";
 import { parseInput } from "../../http/validation.js";
@@ -7,8 +8,21 @@ import { updateLastSync } from "../sync/queries.js";
 import { loadBatchState, saveBatchState } from "./batchState.js";
 import { applyOperation } from "./operations.js";
 
-/** Returns a Map from each of `operations` to `{ collection, isReplay }` or `{ error }`. */
-function applyOperations({ pool, clock }, scope, operations) {
+const UNIQUE_VIOLATION = "23505";
+const LAST_SYNC_RESOLUTION_MS = 60_000;
+
+const compiledOperationSchema = z.compile(operationSchema, { strict: true });
+
+/** Omits the sites that were marked moments ago, which saves most uploads a statement. */
+function listSitesToMarkSynced({ changes, pricingData, now }) {
+  const created = changes.filter(({ previous }) => !previous).map(({ collection }) => collection);
+  return listDistinct(created, "site_id").filter((siteId) => {
+    const { last_synced_at } = pricingData.sitesById.get(siteId);
+    return !last_synced_at || now - Date.parse(last_synced_at) > LAST_SYNC_RESOLUTION_MS;
+  });
+}
+
+function runBatchTransaction({ pool, clock }, scope, operations) {
   return runInTransaction(pool, async (client) => {
     const state = await loadBatchState(client, scope, clock, operations);
     const results = new Map();
@@ -16,12 +30,21 @@ function applyOperations({ pool, clock }, scope, operations) {
       results.set(operation, await applyOperation(state, operation).catch(convertToRefusal));
     }
     await saveBatchState(state);
-    const creations = operations.filter(
-      (operation) => operation.site_id && !results.get(operation).error,
-    );
-    await updateLastSync(client, scope, listDistinct(creations, "site_id"), state.now);
+    await updateLastSync(client, scope, listSitesToMarkSynced(state), state.now);
     return results;
   });
+}
+
+/** Returns a Map from each of `operations` to `{ collection, isReplay }` or `{ error }`. */
+async function applyOperations(context, scope, operations) {
+  try {
+    return await runBatchTransaction(context, scope, operations);
+  } catch (error) {
+    if (error.code !== UNIQUE_VIOLATION) throw error;
+    // Uploads at two sites hold different locks, so only a unique index detects that they share an
+    // id or a moved farmer's shift. A second attempt reads the other row and refuses that item.
+    return runBatchTransaction(context, scope, operations);
+  }
 }
 
 export async function applySingleOperation(context, scope, operation) {
@@ -32,7 +55,7 @@ export async function applySingleOperation(context, scope, operation) {
 
 function parseItem(item) {
   try {
-    return { operation: parseInput(operationSchema, item) };
+    return { operation: parseInput(compiledOperationSchema, item) };
   } catch (error) {
     return convertToRefusal(error);
   }

@@ -110,6 +110,7 @@ export function changeLedgerEntry({ pool, clock }, scope, entryId, changes) {
   return runWithMutableEntry(pool, scope, entryId, async (client, oldEntry, farmersById) => {
     const newEntry = { ...oldEntry, ...changes };
     assertEntryAllowed(clock, scope, newEntry);
+    if (!diffFields(oldEntry, newEntry, AUDITED_FIELDS)) return oldEntry;
     await queries.updateLedgerEntry(client, scope, newEntry);
     await reportChanges(client, scope, "updated", [{ oldEntry, newEntry }], farmersById);
     return newEntry;

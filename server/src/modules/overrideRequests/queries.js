@@ -39,12 +39,14 @@ export async function selectOverrideRequests(db, scope, { status, limit, cursor 
   return rows;
 }
 
-export async function selectShiftCollections(db, scope, { site_id, farmer_id, date, shift }) {
+/** A farmer who moved can have collections of one shift at several sites. */
+export async function selectShiftCollections(db, scope, { farmer_id, date, shift }) {
   const { rows } = await db.query(
     `SELECT * FROM collections
-     WHERE (org_id, site_id, farmer_id, date, shift) = ($1, $2, $3, $4, $5) AND status <> 'voided'
+     WHERE (org_id, farmer_id, date, shift) = ($1, $3, $4, $5) AND status <> 'voided'
+       AND ($2::uuid[] IS NULL OR site_id = ANY($2))
      ORDER BY created_at`,
-    [scope.orgId, site_id, farmer_id, date, shift],
+    [scope.orgId, scope.siteIds, farmer_id, date, shift],
   );
   return rows;
 }

@@ -1,11 +1,11 @@
 import { isCorrection } from "@doodhbahi/domain/collectionRules";
-import { lockSites } from "../../db/locks.js";
 import { runInTransaction } from "../../db/transaction.js";
 import { ApiError } from "../../http/errors.js";
 import { requireRecordInScope } from "../../http/scope.js";
 import { insertAuditEvents } from "../audit/queries.js";
 import { requireFarmerAtSite } from "../collections/operations.js";
 import { selectBatchFarmers, selectCollectionKeys } from "../collections/queries.js";
+import { runWithLockedFarmer } from "../farmers/access.js";
 import { insertNotifications } from "../notifications/queries.js";
 import { selectAdminIds } from "../notifications/recipients.js";
 import { getSiteInScope } from "../sites/access.js";
@@ -24,10 +24,10 @@ export async function getOverrideRequestDetail(db, scope, requestId) {
 
 /** Returns the site, farmer, date and shift that `operation` concerns, checked against `scope`. */
 async function resolveSubject(db, scope, operation) {
-  if (isCorrection(operation)) {
-    const [stored] = await selectCollectionKeys(db, scope, [operation.id]);
+  const [stored] = await selectCollectionKeys(db, scope, [operation.id]);
+  if (stored || isCorrection(operation))
     return requireRecordInScope(scope, stored, "collection", operation.id);
-  }
+
   await getSiteInScope(db, scope, operation.site_id);
   const [farmer] = await selectBatchFarmers(db, scope, [operation.farmer_id]);
   requireFarmerAtSite(farmer, operation);
@@ -74,9 +74,10 @@ export async function createOverrideRequest({ pool }, scope, values) {
 
 /** Repeating a decision changes nothing; reversing one is refused. */
 export async function decideOverrideRequest({ pool, clock }, scope, requestId, decision) {
-  const { site_id } = await getOverrideRequestDetail(pool, scope, requestId);
-  return runInTransaction(pool, async (client) => {
-    await lockSites(client, scope, [site_id]);
+  const { farmer_id } = await getOverrideRequestDetail(pool, scope, requestId);
+  const [farmer] = await selectBatchFarmers(pool, scope, [farmer_id]);
+  const lockTarget = { farmerId: farmer_id, otherSiteIds: farmer.former_site_ids };
+  return runWithLockedFarmer(pool, scope, lockTarget, async (client) => {
     const request = await getOverrideRequestDetail(client, scope, requestId);
     if (request.status === decision.status) return request;
     if (request.status !== "open") {

@@ -2,7 +2,8 @@
 // its progress is the set of finalised cycles, so an interrupted run resumes by starting again.
 import { getCycleWindow, hasOverlap } from "@doodhbahi/domain/cycleWindows";
 import { runWithLockedSite } from "../../db/locks.js";
-import { convertToRefusal } from "../../http/errorHandler.js";
+import { isDatabaseUnavailable } from "../../db/pool.js";
+import { ApiError } from "../../http/errors.js";
 import { calculatePayments, listWarnings, sumPayments } from "../cycles/payments.js";
 import { selectSiteCycles } from "../cycles/queries.js";
 import { createDraftCycle, finaliseDraftCycle } from "../cycles/service.js";
@@ -78,10 +79,20 @@ function finaliseSite({ pool, clock }, scope, { site_id, expected_net }, selecti
   });
 }
 
+/** Returns `{ error }` for any failure of one site. An unavailable database fails the request. */
+function convertToSiteFailure({ logger }, error) {
+  if (error instanceof ApiError) return { error };
+  if (isDatabaseUnavailable(error)) throw error;
+  logger.error({ err: error }, "Finalising a site failed");
+  return { error: new ApiError(500, "server_error", "Internal server error") };
+}
+
 /** Returns `{ site_id, cycle_id }` or `{ site_id, error }` per site. Each is its own transaction. */
 export function finaliseSites(context, scope, { sites, ...selection }) {
   return mapSitesWithinTimeLimit(sites, async (site) => ({
     site_id: site.site_id,
-    ...(await finaliseSite(context, scope, site, selection).catch(convertToRefusal)),
+    ...(await finaliseSite(context, scope, site, selection).catch((error) =>
+      convertToSiteFailure(context, error),
+    )),
   }));
 }

@@ -1,15 +1,13 @@
 import { findRateChart } from "@doodhbahi/domain/pricing";
+import { indexById } from "@doodhbahi/domain/records";
 import { getSitePath } from "@doodhbahi/domain/siteTree";
-import { selectSitesWithAncestors } from "../sites/queries.js";
 import { attachCells } from "./cells.js";
-import { selectPricingCharts } from "./queries.js";
+import { selectSitesAndCharts } from "./queries.js";
 
 /** Loads the sites and charts that price milk at `siteIds`, and also the charts `chartIds`. */
 export async function loadPricingData(db, scope, siteIds, chartIds = []) {
-  const sites = await selectSitesWithAncestors(db, scope, siteIds);
-  const sitesById = new Map(sites.map((site) => [site.id, site]));
-  const charts = await selectPricingCharts(db, scope, [...sitesById.keys()], chartIds);
-  return { db, scope, sitesById, charts };
+  const { sites, charts } = await selectSitesAndCharts(db, scope, siteIds, chartIds);
+  return { db, scope, sitesById: indexById(sites), charts };
 }
 
 export function findChartInForce({ charts, sitesById }, { site_id, milk_type, date }) {

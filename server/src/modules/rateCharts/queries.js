@@ -55,18 +55,30 @@ export async function selectRateCharts(db, scope, { limit, cursor = [] }) {
   return rows;
 }
 
-/** Returns the live charts that can apply to `siteIds`, and the charts `chartIds` even if archived. */
-export async function selectPricingCharts(db, scope, siteIds, chartIds) {
+/**
+ * Returns `{ sites, charts }`: `siteIds` with all their ancestors, the live charts that can apply to
+ * those, and the charts `chartIds` even if archived.
+ */
+export async function selectSitesAndCharts(db, scope, siteIds, chartIds) {
   const { rows } = await db.query({
-    name: "selectPricingCharts",
-    text: `SELECT id, milk_type, effective_from, min_fat, min_snf, max_water_pct, site_id,
-                  created_at, archived_at
-           FROM rate_charts
-           WHERE org_id = $1
-             AND (archived_at IS NULL AND (site_id IS NULL OR site_id = ANY($2)) OR id = ANY($3))`,
+    name: "selectSitesAndCharts",
+    text: `WITH RECURSIVE tree AS (
+             SELECT id, parent_id, active, last_synced_at FROM sites WHERE org_id = $1 AND id = ANY($2)
+             UNION
+             SELECT s.id, s.parent_id, s.active, s.last_synced_at
+             FROM sites s JOIN tree ON s.org_id = $1 AND s.id = tree.parent_id
+           ), charts AS (
+             SELECT id, milk_type, effective_from, min_fat::text, min_snf::text, max_water_pct::text,
+                    site_id, created_at, archived_at
+             FROM rate_charts
+             WHERE org_id = $1 AND (id = ANY($3) OR archived_at IS NULL
+                                    AND (site_id IS NULL OR site_id IN (SELECT id FROM tree)))
+           )
+           SELECT to_json(ARRAY(SELECT tree FROM tree)) AS sites,
+                  to_json(ARRAY(SELECT charts FROM charts)) AS charts`,
     values: [scope.orgId, siteIds, chartIds],
   });
-  return rows;
+  return rows[0];
 }
 
 export async function selectRateCells(db, scope, chartId) {

@@ -14,9 +14,9 @@ import {
 const listQuerySchema = createPageSchema([dateSchema, idSchema]);
 
 export function addRateChartRoutes(router, context) {
-  const requireReader = requireRole("admin", "operator");
+  const requireReader = requireRole("admin", "operator", "farmer");
 
-  router.get("/rate-charts", requireReader, async (request, response) => {
+  router.get("/rate-charts", requireRole("admin", "operator"), async (request, response) => {
     const query = parseInput(listQuerySchema, request.query);
     const charts = await listRateCharts(context, request.scope, query);
     response.json(buildPage(charts, query.limit, (chart) => [chart.effective_from, chart.id]));

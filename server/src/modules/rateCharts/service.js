@@ -10,7 +10,7 @@ import { selectFarmerUserIds, selectOperatorIds } from "../notifications/recipie
 import { markSitesForRepricing } from "../repricing/queries.js";
 import { repriceMarkedSites } from "../repricing/service.js";
 import { getSiteInScope } from "../sites/access.js";
-import { selectSitesWithAncestors, selectSiteTree } from "../sites/queries.js";
+import { selectSiteTree } from "../sites/queries.js";
 import { attachCells } from "./cells.js";
 import { findChartInForce, loadPricingData } from "./pricingData.js";
 import { archiveRateChart, insertRateChart, selectRateChart, selectRateCharts } from "./queries.js";
@@ -29,9 +29,9 @@ const REPRICING_TIME_LIMIT_MS = 2000;
 /** Extends `scope` to its sites' ancestors, whose charts apply too, and a farmer's milk type. */
 async function getChartScope(db, scope) {
   if (!scope.siteIds) return scope;
-  const sites = await selectSitesWithAncestors(db, scope, scope.siteIds);
+  const { sitesById } = await loadPricingData(db, scope, scope.siteIds);
   const farmer = scope.farmerId && (await getFarmerInScope(db, scope, scope.farmerId));
-  return { ...scope, siteIds: sites.map(({ id }) => id), milkType: farmer?.milk_type };
+  return { ...scope, siteIds: [...sitesById.keys()], milkType: farmer?.milk_type };
 }
 
 export async function listRateCharts({ pool }, scope, query) {

@@ -21,6 +21,11 @@ export async function resolveReceiptFilters(db, scope, filters) {
   return resolveRecordFilters(db, scope, filters);
 }
 
+/** Omits corrected_values, because a receipt never changes. */
+function buildReceiptLine(receipt, { corrected_values, ...collection }) {
+  return { ...collection, is_arrears: !isDateInWindow(collection.date, receipt) };
+}
+
 export async function attachCollections(db, scope, receipts) {
   const getKey = ({ cycle_id, farmer_id }) => `${cycle_id}/${farmer_id}`;
   const collectionsByReceipt = groupRecords(
@@ -29,10 +34,9 @@ export async function attachCollections(db, scope, receipts) {
   );
   return receipts.map((receipt) => ({
     ...receipt,
-    collections: (collectionsByReceipt.get(getKey(receipt)) ?? []).map((collection) => ({
-      ...collection,
-      is_arrears: !isDateInWindow(collection.date, receipt),
-    })),
+    collections: (collectionsByReceipt.get(getKey(receipt)) ?? []).map((collection) =>
+      buildReceiptLine(receipt, collection),
+    ),
   }));
 }
 

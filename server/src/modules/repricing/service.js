@@ -5,7 +5,6 @@ import { findAcceptedPrice } from "@doodhbahi/domain/pricing";
 import { runWithLockedSite } from "../../db/locks.js";
 import { updateCollections } from "../collections/queries.js";
 import { loadChartInForce, loadPricingData } from "../rateCharts/pricingData.js";
-import { refreshShiftSummaries } from "../shiftSummaries/queries.js";
 import * as queries from "./queries.js";
 
 /** Reprices the site's unpaid collections if it is marked. Call it under the site lock. */
@@ -22,7 +21,6 @@ export async function repriceLockedSite(client, scope, siteId) {
     if (price) repricedCollections.push({ ...collection, ...price });
   }
   await updateCollections(client, scope, repricedCollections);
-  await refreshShiftSummaries(client, scope, repricedCollections);
   await queries.clearRepriceFrom(client, scope, siteId);
 }
 
