@@ -67,6 +67,7 @@ module.exports = defineConfig([
         "error",
         {
           mode: "jsx-only",
+          callees: { exclude: ["t", "bindFilter", "navigation\\.\\w+"] },
           "jsx-attributes": {
             include: [
               "label",

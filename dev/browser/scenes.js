@@ -4,7 +4,7 @@
 const FIRST_FARMER = /^1 · /;
 const FIRST_SITE = /^Amarpura$/;
 const FARMER_FILE =
-  "Name,Mobile,Milk type,Advance,Cattle\nसरोज देवी,9000000901,Cow,1500,2\nMukesh Saini,,Buffalo,,4";
+  "Name,Mobile,Milk type,Advance,Remarks\nसरोज देवी,9000000901,Cow,1500,2\nMukesh Saini,,Buffalo,,4";
 
 const createFillStep = (key, text) => (driver) => driver.fill(key, text);
 const createKeypadStep =

@@ -1,0 +1,10 @@
+import * as Sms from "expo-sms";
+import { AppError } from "../utils/AppError";
+
+export const sms = {
+  /** Opens the phone's SMS app with a draft. The user sends it. */
+  async compose(phone, text) {
+    if (!(await Sms.isAvailableAsync())) throw new AppError("sms_unavailable");
+    await Sms.sendSMSAsync([phone], text);
+  },
+};

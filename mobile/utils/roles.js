@@ -1,0 +1,3 @@
+export function canRecordCollections({ role }) {
+  return role === "admin" || role === "operator";
+}
