@@ -1,6 +1,6 @@
 import { isCorrection } from "@doodhbahi/domain/collectionRules";
 import { runInTransaction } from "../../db/transaction.js";
-import { ApiError } from "../../http/errors.js";
+import { ApiError, requireRecord } from "../../http/errors.js";
 import { requireRecordInScope } from "../../http/scope.js";
 import { insertAuditEvents } from "../audit/queries.js";
 import { requireFarmerAtSite } from "../collections/operations.js";
@@ -8,6 +8,7 @@ import { selectBatchFarmers, selectCollectionKeys } from "../collections/queries
 import { runWithLockedFarmer } from "../farmers/access.js";
 import { insertNotifications } from "../notifications/queries.js";
 import { selectAdminIds } from "../notifications/recipients.js";
+import { selectRateChart } from "../rateCharts/queries.js";
 import { getSiteInScope } from "../sites/access.js";
 import { applyApprovedRequest } from "./approval.js";
 import * as queries from "./queries.js";
@@ -31,6 +32,8 @@ async function resolveSubject(db, scope, operation) {
   await getSiteInScope(db, scope, operation.site_id);
   const [farmer] = await selectBatchFarmers(db, scope, [operation.farmer_id]);
   requireFarmerAtSite(farmer, operation);
+  const { chart_id } = operation;
+  if (chart_id) requireRecord(await selectRateChart(db, scope, chart_id), "rate chart", chart_id);
   return operation;
 }
 
