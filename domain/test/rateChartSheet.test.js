@@ -107,7 +107,6 @@ for (const [problem, lines, code] of [
   ["a list of fat values", ["Fat|Rate", "3.5|30", "4.0|33"], "no_rate_grid"],
   ["unlabelled axes that could both be SNF", ["|8.5|9.0", ...BUFFALO_LINES], "ambiguous_axes"],
   ["a corner that the values contradict", ["SNF/Fat|8.5|9.0", ...BUFFALO_LINES], "ambiguous_axes"],
-  ["from and to columns", ["From|To|8.5", "3.5|3.9|31.5", "4.0|4.4|34"], "unexpected_numbers"],
   ["from and to header rows", ["From|8.0|8.5", "To|8.4|8.9", ...BODY_LINES], "unexpected_numbers"],
   ["low rates without an axis value", ["|8.0|8.5", "2.0|10|11", "|12|13"], "unexpected_numbers"],
 ]) {
@@ -127,6 +126,8 @@ for (const [problem, lines, code, row_number, value] of [
   ["rates without a column value", ["|8.0|", ...BODY_LINES], "invalid_axis_value", 1, ""],
   ["tenths of fat as the columns", ["Fat|0.0|0.1", "3|30|31"], "invalid_axis_value", 2, "3.0"],
   ["SNF past the input limit", ["Fat|8.5|12.5", ...BUFFALO_LINES], "invalid_axis_value", 1, "12.5"],
+  ["from and to columns", ["From|To|8.5", "3.5|3.9|31.5"], "invalid_axis_value", 1, "To"],
+  ["an unreadable first column", ["|8e0|8.5", "3.5|3e1|31.5"], "invalid_axis_value", 1, "8e0"],
   ["a repeated axis value", ["|8.0", "3.5|30", "3.5|33"], "repeated_axis_value", 3, "3.5"],
 ]) {
   test(`names the row and value of ${problem}`, () => {

@@ -2,8 +2,8 @@
 // either the `columnIndex` of its column or the `cells` of its row.
 import Big from "big.js";
 import { roundDecimal } from "../decimals.js";
-import { hasDigit, isNumberCell, parseCellNumber } from "./cells.js";
-import { createCellError, createRowError } from "./sheetErrors.js";
+import { hasDigit, isFormulaError, isNumberCell, parseCellNumber } from "./cells.js";
+import { createCellError } from "./sheetErrors.js";
 
 /** Never rounds: 3.55 is refused, because measurements have one decimal. */
 function readAxisEntry({ cells, rowIndex }, columnIndex) {
@@ -31,27 +31,28 @@ function isSerialNumberColumn(bodyRows, columnIndex) {
   return bodyRows.every(({ cells }, index) => cells[columnIndex] === String(index + 1));
 }
 
-/** Skips empty columns and columns of remarks. */
-export function readColumnAxis(block) {
+/** Returns the first column of numbers, or the second if the first only counts the rows. */
+function findRowAxisColumn(block) {
   const { header, bodyRows } = block;
-  return listColumnIndexes(block)
-    .slice(header.firstNumberColumn)
-    .filter((index) => hasDigit(header.cells[index]) || hasNumbers(bodyRows, index))
-    .map((columnIndex) => ({ ...readAxisEntry(header, columnIndex), columnIndex }));
-}
-
-/** Skips a column of serial numbers, and refuses "from" and "to" columns. */
-export function readRowAxis(block) {
-  const { header, bodyRows } = block;
-  const numberColumns = listColumnIndexes(block)
+  const [firstColumn, secondColumn = firstColumn] = listColumnIndexes(block)
     .slice(0, header.firstNumberColumn)
     .filter((columnIndex) => hasNumbers(bodyRows, columnIndex));
-  if (!numberColumns.slice(0, -1).every((index) => isSerialNumberColumn(bodyRows, index))) {
-    throw createRowError(
-      "unexpected_numbers",
-      bodyRows[0].rowIndex,
-      "several columns of numbers precede the rates; each row needs exactly one fat or SNF value",
-    );
-  }
-  return bodyRows.map((row) => ({ ...readAxisEntry(row, numberColumns.at(-1)), cells: row.cells }));
+  return isSerialNumberColumn(bodyRows, firstColumn) ? secondColumn : firstColumn;
+}
+
+/** Is false for an empty column and a column of remarks, but true for a damaged column of rates. */
+function isRateColumn({ header, bodyRows }, columnIndex) {
+  const headerCell = header.cells[columnIndex];
+  return hasDigit(headerCell) || isFormulaError(headerCell) || hasNumbers(bodyRows, columnIndex);
+}
+
+/** Returns the axis entries `{ rows, columns }`. */
+export function readAxes(block) {
+  const rowAxisColumn = findRowAxisColumn(block);
+  return {
+    columns: listColumnIndexes(block)
+      .filter((columnIndex) => columnIndex > rowAxisColumn && isRateColumn(block, columnIndex))
+      .map((columnIndex) => ({ ...readAxisEntry(block.header, columnIndex), columnIndex })),
+    rows: block.bodyRows.map((row) => ({ ...readAxisEntry(row, rowAxisColumn), cells: row.cells })),
+  };
 }

@@ -3,7 +3,7 @@ import { parseMoney } from "../decimals.js";
 import { RuleError } from "../errors.js";
 import { buildGrid, convertGridToCells, MAX_BOUNDS, sortBounds } from "../rateGrid.js";
 import { cleanMoneyCell, isBlankCell, isNumberCell } from "./cells.js";
-import { readColumnAxis, readRowAxis } from "./gridAxes.js";
+import { readAxes } from "./gridAxes.js";
 import {
   createCellCountError,
   createCellError,
@@ -54,8 +54,7 @@ function indexAxisEntries(entries, axis) {
 }
 
 function readRateCells(block) {
-  const columns = readColumnAxis(block);
-  const rows = readRowAxis(block);
+  const { rows, columns } = readAxes(block);
   const areRowsFat = resolveRowAxis(block, rows, columns) === "fat";
   const fatEntries = indexAxisEntries(areRowsFat ? rows : columns, "fat");
   const snfEntries = indexAxisEntries(areRowsFat ? columns : rows, "snf");
