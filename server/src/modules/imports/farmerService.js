@@ -11,6 +11,7 @@ import { insertFarmers, selectSiteFarmers } from "../farmers/queries.js";
 import { buildFarmerRow, mapDuplicateFarmerCode } from "../farmers/service.js";
 import { recordLedgerEntries } from "../ledger/service.js";
 import { getSiteInScope } from "../sites/access.js";
+import { discardCachedPlans } from "./queries.js";
 import { readSheets } from "./readSheets.js";
 
 const ROWS_PER_EVENT_LOOP_TURN = 500;
@@ -41,6 +42,7 @@ async function validateRows(config, scope, site_id, rows) {
 }
 
 async function saveFarmers(client, scope, farmers, date) {
+  await discardCachedPlans(client);
   await mapDuplicateFarmerCode(insertFarmers(client, scope, farmers));
   const advances = farmers
     .filter(({ advance }) => advance)
