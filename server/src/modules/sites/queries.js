@@ -81,19 +81,3 @@ export async function selectDescendantSiteIds(db, scope, siteIds) {
   );
   return rows.map(({ id }) => id);
 }
-
-/** Returns `{ id, parent_id, active }` of `siteIds` and all their ancestors. */
-export async function selectSitesWithAncestors(db, scope, siteIds) {
-  const { rows } = await db.query({
-    name: "selectSitesWithAncestors",
-    text: `WITH RECURSIVE tree AS (
-             SELECT id, parent_id, active FROM sites WHERE org_id = $1 AND id = ANY($2)
-             UNION
-             SELECT s.id, s.parent_id, s.active
-             FROM sites s JOIN tree ON s.org_id = $1 AND s.id = tree.parent_id
-           )
-           SELECT * FROM tree`,
-    values: [scope.orgId, siteIds],
-  });
-  return rows;
-}
