@@ -67,7 +67,7 @@ module.exports = defineConfig([
         "error",
         {
           mode: "jsx-only",
-          callees: { exclude: ["t", "bindFilter", "navigation\\.\\w+"] },
+          callees: { exclude: ["t", "bindFilter", "form\\.\\w+", "navigation\\.\\w+"] },
           "jsx-attributes": {
             include: [
               "label",

@@ -56,7 +56,7 @@ try {
     page.setDefaultTimeout(10_000);
     page.on("console", (message) => message.type() === "error" && console.error(message.text()));
     const driver = createDriver(page, options.language);
-    driver.registerAdmin = () => registerAdmin(driver, preview.api);
+    driver.registerAdmin = () => registerAdmin(driver, preview.api, "owner@dairy.example");
 
     if (role in TEST_LOGINS) await signInAs(driver, preview.api, role);
     for (const [name, steps] of selectedScenes) await captureScene(driver, name, steps);

@@ -23,10 +23,10 @@ export async function signInAs(driver, api, role) {
 }
 
 /** Ends on the form that creates the organisation. */
-export async function registerAdmin(driver, api) {
+export async function registerAdmin(driver, api, email) {
   await driver.press("auth.register");
   await driver.fill("auth.yourName", "Dairy Owner");
-  await driver.fill("fields.email", "owner@dairy.example");
+  await driver.fill("fields.email", email);
   await driver.fill("auth.password", PASSWORD);
   await enterSentCode(driver, api);
   await driver.press("auth.createAccount");

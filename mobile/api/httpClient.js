@@ -5,8 +5,10 @@ import { AppError } from "../utils/AppError";
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Drops the axios error, whose request configuration holds the token and the body. */
-function convertToAppError({ code, response }) {
-  if (!response) return new AppError(code === "ECONNABORTED" ? "timeout" : "offline");
+function convertToAppError({ code, config, response }) {
+  // Android reports a timeout as a network error, so the elapsed time tells them apart.
+  const hasTimedOut = code === "ECONNABORTED" || Date.now() - config?.sentAtMs >= config?.timeout;
+  if (!response) return new AppError(hasTimedOut ? "timeout" : "offline");
   const { status, data } = response;
   return new AppError(data?.error?.code ?? "server_error", { ...data?.error, status });
 }
@@ -22,6 +24,7 @@ export function createHttpClient({ apiUrl, token, onUnauthenticated }) {
     timeout: REQUEST_TIMEOUT_MS,
     headers: buildAuthorizationHeaders(token),
   });
+  client.interceptors.request.use((config) => ({ ...config, sentAtMs: Date.now() }));
   client.interceptors.response.use(
     ({ status, data }) => {
       if (status === 204) return null;

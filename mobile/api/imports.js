@@ -1,9 +1,12 @@
 import { XLSX_MEDIA_TYPE } from "@doodhbahi/domain/imports/limits";
 import { baseApi, defineMutation } from "./baseApi";
 
+// The timeout includes sending the file, which can be 5 MB on a slow network.
+const UPLOAD_TIMEOUT_MS = 120_000;
+
 function buildUploadRequest(url, { name, bytes }, params) {
   const headers = { "Content-Type": /\.xlsx$/i.test(name) ? XLSX_MEDIA_TYPE : "text/csv" };
-  return { method: "post", url, params, headers, data: bytes };
+  return { method: "post", url, params, headers, data: bytes, timeout: UPLOAD_TIMEOUT_MS };
 }
 
 export const {

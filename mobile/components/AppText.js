@@ -17,6 +17,7 @@ export default function AppText({
         isCentered && styles.centered,
         isNumeric && styles.numeric,
         style,
+        props.adjustsFontSizeToFit && styles.fitted,
       ]}
       {...props}
     />
@@ -26,4 +27,6 @@ export default function AppText({
 const styles = StyleSheet.create({
   centered: { textAlign: "center" },
   numeric: { fontVariant: ["tabular-nums"] },
+  // With a fixed line height, iOS can shrink fitted text to its minimum size.
+  fitted: { lineHeight: undefined },
 });

@@ -14,7 +14,7 @@ export function Spinner() {
     <ActivityIndicator
       size="large"
       color={colors.primary}
-      aria-label={t("common.loading")}
+      accessibilityLabel={t("common.loading")}
       style={styles.spinner}
     />
   );

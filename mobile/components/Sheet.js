@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLocale } from "../hooks/useLocale";
 import { colors, radii, spacing } from "../theme";
@@ -8,8 +9,11 @@ import IconButton from "./IconButton";
 import { Fill, Row, Stack } from "./layout";
 import { Toast } from "./Toast";
 
+// Replaces the Modal's own animation, during which iOS ignores a dismissal.
+const FADE_IN = FadeIn.duration(150);
+
 /** A bottom sheet, shown while mounted. With `isTall`, `children` fill it and scroll themselves. */
-export default function Sheet({ title, isTall, footer, onClose, children }) {
+export default function Sheet({ title, isTall, footer, onShow, onClose, children }) {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   return (
@@ -17,7 +21,7 @@ export default function Sheet({ title, isTall, footer, onClose, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
@@ -26,7 +30,8 @@ export default function Sheet({ title, isTall, footer, onClose, children }) {
           style={[styles.backdrop, { paddingTop: insets.top + spacing.screen }]}
         >
           <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
-          <Stack
+          <Animated.View
+            entering={FADE_IN}
             role="dialog"
             aria-modal
             style={[styles.sheet, isTall && styles.tall, { paddingBottom: insets.bottom }]}
@@ -48,7 +53,7 @@ export default function Sheet({ title, isTall, footer, onClose, children }) {
               </ScrollView>
             )}
             {footer && <Stack style={styles.content}>{footer}</Stack>}
-          </Stack>
+          </Animated.View>
         </KeyboardAvoidingView>
         <Toast />
       </GestureHandlerRootView>
@@ -60,7 +65,6 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: "flex-end", backgroundColor: colors.backdrop },
   sheet: {
     flexShrink: 1,
-    gap: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,

@@ -11,7 +11,12 @@ export function FieldFrame({ label, hint, error, children }) {
       {Boolean(label) && <AppText variant="label">{label}</AppText>}
       {children}
       {error ? (
-        <AppText variant="detail" color={colors.danger} role="alert" aria-live="polite">
+        <AppText
+          variant="detail"
+          color={colors.danger}
+          role="alert"
+          accessibilityLiveRegion="polite"
+        >
           {error}
         </AppText>
       ) : (

@@ -101,8 +101,9 @@ export function ProgressBar({ label, completedCount, totalCount }) {
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
   summary: { flexGrow: 1, padding: spacing.gap, borderRadius: radii.card },
-  summaryValue: { marginTop: spacing.tiny, lineHeight: 33 },
+  summaryValue: { marginTop: spacing.tiny, minHeight: 30 },
   balance: {
+    gap: spacing.tiny,
     padding: spacing.card,
     borderRadius: radii.sheet,
     backgroundColor: colors.primaryDark,

@@ -98,7 +98,7 @@ export function SwitchRow({ label, hint, value, onChange }) {
         {Boolean(hint) && <AppText variant="detail">{hint}</AppText>}
       </Fill>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: colors.primary, false: colors.secondary }}

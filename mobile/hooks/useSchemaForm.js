@@ -7,9 +7,10 @@ export function translateValidation(t, { code, ...parameters }) {
   return t([`validation.${code}`, `errors.${code}`, "validation.invalid"], { replace: parameters });
 }
 
-/** Translates a code of the server's `error.fields`, which comes without a limit's value. */
-export function translateFieldCode(t, code) {
-  return translateValidation(t, { code: /^(too_|out_of_range)/.test(code) ? "past_limit" : code });
+/** Translates a code of the server's `error.fields`, which may come without its limits' values. */
+export function translateFieldCode(t, code, details) {
+  const lacksLimits = !details && /^(too_|out_of_range)/.test(code);
+  return translateValidation(t, { ...details, code: lacksLimits ? "past_limit" : code });
 }
 
 /** Returns `{ data }`, or `{ messages }` with the translated problem of each invalid field. */

@@ -1,6 +1,10 @@
+import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useReducer, useState } from "react";
 import { Provider } from "react-redux";
 import { createAppStore } from "./createAppStore";
+
+// The splash screen stays until the first store has loaded.
+SplashScreen.preventAutoHideAsync();
 
 /** Provides the store of the active account, and replaces it whenever that account changes. */
 export default function StoreProvider({ adapters, children }) {
@@ -9,10 +13,12 @@ export default function StoreProvider({ adapters, children }) {
 
   useEffect(() => {
     const controller = new AbortController();
-    createAppStore(adapters, { reload, signal: controller.signal }).then(
-      (store) => controller.signal.aborted || setResult({ store, generation }),
-      (error) => setResult({ error }),
-    );
+    createAppStore(adapters, { reload, signal: controller.signal })
+      .then(
+        (store) => controller.signal.aborted || setResult({ store, generation }),
+        (error) => setResult({ error }),
+      )
+      .finally(SplashScreen.hide);
     return () => controller.abort();
   }, [adapters, generation]);
 

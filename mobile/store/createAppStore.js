@@ -57,6 +57,10 @@ export async function createAppStore(adapters, { reload, signal }) {
         serializableCheck: false,
       }).concat(baseApi.middleware),
   });
+  // Deferred until the screens have unsubscribed, which starts the timers that the reset clears.
+  signal.addEventListener("abort", () =>
+    setTimeout(() => store.dispatch(baseApi.util.resetApiState())),
+  );
   if (services.queueStorage) store.dispatch(queueLoaded(await services.queueStorage.load()));
   return store;
 }

@@ -56,7 +56,11 @@ export default function EntryForm({ shiftKey, isOffClock }) {
   // The form fits a 360×640 screen, and scrolls only with very large system fonts.
   return (
     <>
-      <ScrollView bounces={false} contentContainerStyle={styles.form}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.form}
+      >
         <CounterBanners />
         <FarmerInput entry={entry} siteId={shiftKey.site_id} />
         <Row style={styles.measurements}>

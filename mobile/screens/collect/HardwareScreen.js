@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import AppText from "../../components/AppText";
 import Banner from "../../components/Banner";
@@ -17,13 +17,28 @@ import { hardwareActions, selectHardware } from "../../store/hardware";
 import { changeSettings } from "../../store/settings";
 import { translateError } from "../../utils/labels";
 
+// iOS lets an app open only its own settings page, and shows its own prompt when Bluetooth is off.
+const SYSTEM_SETTINGS_ACTIONS = Platform.select({
+  android: {
+    bluetooth_off: "android.settings.BLUETOOTH_SETTINGS",
+    bluetooth_needs_location: "android.settings.LOCATION_SOURCE_SETTINGS",
+  },
+  default: {},
+});
+
 function BluetoothProblem({ code, onRetry }) {
   const { t } = useLocale();
+  const settingsAction = SYSTEM_SETTINGS_ACTIONS[code];
   return (
     <>
       <Banner title={translateError(t, { code })} detail={t("hardware.manualHint")} />
-      {/^bluetooth_(denied|off|needs_location)$/.test(code) && (
-        <Button label={t("common.openSettings")} onPress={() => Linking.openSettings()} />
+      {(code === "bluetooth_denied" || settingsAction) && (
+        <Button
+          label={t("common.openSettings")}
+          onPress={() =>
+            settingsAction ? Linking.sendIntent(settingsAction) : Linking.openSettings()
+          }
+        />
       )}
       <Button variant="secondary" label={t("common.retry")} onPress={onRetry} />
     </>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/AppText";
 import Icon from "../../components/Icon";
@@ -24,7 +25,7 @@ function ActionKey({ label, tint, style, ...props }) {
   );
 }
 
-export default function Keypad({ isSaveDisabled, onKey, onClear, onNext, onReject, onSave }) {
+const DigitKeys = memo(function DigitKeys({ onKey, onClear }) {
   const { t } = useLocale();
 
   function renderKey(key) {
@@ -47,14 +48,21 @@ export default function Keypad({ isSaveDisabled, onKey, onClear, onNext, onRejec
   }
 
   return (
+    <View style={styles.digits}>
+      {KEY_ROWS.map((keys) => (
+        <View key={keys[0]} style={styles.row}>
+          {keys.map(renderKey)}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+export default function Keypad({ isSaveDisabled, onKey, onClear, onNext, onReject, onSave }) {
+  const { t } = useLocale();
+  return (
     <View style={styles.keypad}>
-      <View style={styles.digits}>
-        {KEY_ROWS.map((keys) => (
-          <View key={keys[0]} style={styles.row}>
-            {keys.map(renderKey)}
-          </View>
-        ))}
-      </View>
+      <DigitKeys onKey={onKey} onClear={onClear} />
       <View style={styles.actions}>
         <ActionKey
           label={t("collect.reject")}

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   box: {
     minHeight: sizes.control,
     alignItems: "center",
-    paddingTop: 2,
+    justifyContent: "center",
     borderRadius: radii.row,
     borderWidth: 2,
     borderColor: colors.border,

@@ -1,6 +1,6 @@
 import { isAcceptedOrPaid } from "@doodhbahi/domain/collectionRules";
 import { getFarmerCodeKey } from "@doodhbahi/domain/farmerCodes";
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { useAccount } from "../../hooks/useAccount";
 import { useAdapters } from "../../hooks/useAdapters";
@@ -13,7 +13,7 @@ import {
 } from "../../store/counter";
 import { hardwareActions, selectHardware } from "../../store/hardware";
 import { saveCollection } from "../../store/sync/operations";
-import { applyKey, combineValues, priceValues } from "./entry";
+import { applyKey, BACKSPACE_KEY, combineValues, priceValues } from "./entry";
 
 const FIELD_ORDER = ["code", "litres", "fat", "snf", "clr", "water_pct"];
 const BLANK_DRAFT = {
@@ -29,6 +29,17 @@ function findFarmerProblem(code, farmer) {
   if (!code) return { field: "code", code: "required" };
   if (!farmer) return { field: "code", code: "unknown_farmer" };
   return farmer.active ? null : { field: "code", code: "farmer_inactive" };
+}
+
+function typeKey(draft, key) {
+  const { activeField, code, typedValues, isReplacing } = draft;
+  const previousText = (activeField === "code" ? code : typedValues[activeField]) ?? "";
+  const text = applyKey(activeField, isReplacing && key !== BACKSPACE_KEY ? "" : previousText, key);
+  const change =
+    activeField === "code"
+      ? { code: text }
+      : { typedValues: { ...typedValues, [activeField]: text } };
+  return { ...draft, ...change, isReplacing: false, showsProblem: false, lastSaved: null };
 }
 
 /** Holds the entry that is being typed for `shiftKey`, and saves it. */
@@ -69,18 +80,9 @@ export function useEntry({ shiftKey, isOffClock }) {
       : priceValues({ ...values, reject_reason }, chart);
   }
 
-  function pressKey(key) {
-    setDraft((current) => {
-      const { activeField, code, typedValues, isReplacing } = current;
-      const previousText = (activeField === "code" ? code : typedValues[activeField]) ?? "";
-      const text = applyKey(activeField, isReplacing && key.length === 1 ? "" : previousText, key);
-      const change =
-        activeField === "code"
-          ? { code: text }
-          : { typedValues: { ...typedValues, [activeField]: text } };
-      return { ...current, ...change, isReplacing: false, showsProblem: false, lastSaved: null };
-    });
-  }
+  // These keep their identity, so the keypad's digits never render again.
+  const pressKey = useCallback((key) => setDraft((current) => typeKey(current, key)), []);
+  const clearEntry = useCallback(() => setDraft(BLANK_DRAFT), []);
 
   /** The first digit typed into a newly focused field replaces its text. */
   function focusField(activeField) {
@@ -132,6 +134,6 @@ export function useEntry({ shiftKey, isOffClock }) {
     focusNextField: () =>
       focusField(FIELD_ORDER[(FIELD_ORDER.indexOf(draft.activeField) + 1) % FIELD_ORDER.length]),
     chooseCode: (code) => updateDraft({ code, activeField: "litres", isReplacing: true }),
-    clearEntry: () => setDraft(BLANK_DRAFT),
+    clearEntry,
   };
 }

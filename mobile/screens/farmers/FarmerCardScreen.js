@@ -32,13 +32,7 @@ export default function FarmerCardScreen({ route: { params: farmer } }) {
     >
       <ScrollContent>
         <Card>
-          <Svg
-            width="100%"
-            height={260}
-            viewBox={viewBox}
-            role="img"
-            aria-label={t("farmers.card")}
-          >
+          <Svg width="100%" height={260} viewBox={viewBox}>
             <Path d={path} fill={colors.text} />
           </Svg>
           <AppText variant="amount" isCentered>

@@ -76,11 +76,11 @@ export default function FarmerImportScreen({ navigation, route }) {
     navigation.goBack();
   }
 
-  function renderRowError({ row_number, field, code }) {
+  function renderRowError({ row_number, field, code, details }) {
     return (
       <ListRow
         title={joinParts(t("imports.row", { row_number }), field !== "row" && t(`fields.${field}`))}
-        detail={translateFieldCode(t, code)}
+        detail={translateFieldCode(t, code, details)}
       />
     );
   }

@@ -9,6 +9,9 @@ import { useLocale } from "../../hooks/useLocale";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { formatBand } from "./RateGrid";
 
+// Android opens no keyboard for an input that gets focus while its modal is still appearing.
+const FOCUS_DELAY_MS = 100;
+
 const cellSchema = z.object({ rate: makeOptional(rateSchema) });
 
 function findNextCell({ rates }, { fatIndex, snfIndex }) {
@@ -49,13 +52,18 @@ export default function RateSheet({ grid, cell, onChange, onSelectCell }) {
     snf: formatBand(grid.snfBounds, cell.snfIndex, locale),
   });
   return (
-    <Sheet title={title} footer={footer} onClose={() => onSelectCell(null)}>
+    <Sheet
+      title={title}
+      onShow={() => setTimeout(() => form.setFocus("rate"), FOCUS_DELAY_MS)}
+      footer={footer}
+      onClose={() => onSelectCell(null)}
+    >
       <NumberField
         form={form}
         name="rate"
         label={t("rates.ratePerLitre")}
         hint={t("rates.blankHint")}
-        autoFocus
+
         selectTextOnFocus
       />
     </Sheet>

@@ -21,7 +21,9 @@ export async function startServerProcess(databaseUrl, environment) {
     },
     stdio: ["ignore", "pipe", "inherit"],
   });
-  process.once("exit", () => child.kill("SIGKILL"));
+  const killChild = () => child.kill("SIGKILL");
+  process.once("exit", killChild);
+  child.once("close", () => process.off("exit", killChild));
   const closure = once(child, "close");
   const logLines = [];
 
