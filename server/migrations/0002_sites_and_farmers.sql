@@ -50,3 +50,4 @@ CREATE INDEX farmers_bank_account_index ON farmers (org_id, bank_account_masked)
   WHERE bank_account_masked IS NOT NULL;
 CREATE INDEX farmers_moved_index ON farmers (org_id) WHERE former_site_ids <> '{}';
 CREATE INDEX farmers_name_index ON farmers (org_id, name, id);
+CREATE INDEX farmers_code_order_index ON farmers (org_id, length(code_key), code_key, id);

@@ -1,7 +1,6 @@
-const SELECT_USERS = `
-  SELECT u.id, u.org_id, u.role, u.name, u.phone, u.email, u.site_ids, u.language, u.active,
-         f.id AS farmer_id, f.code AS farmer_code
-  FROM users u LEFT JOIN farmers f ON f.org_id = u.org_id AND f.user_id = u.id`;
+const USER_COLUMNS =
+  "u.id, u.org_id, u.role, u.name, u.phone, u.email, u.site_ids, u.language, u.active";
+const SELECT_STAFF = `SELECT ${USER_COLUMNS}, NULL AS farmer_id, NULL AS farmer_code FROM users u`;
 
 export async function insertUser(db, user) {
   const { rows } = await db.query(
@@ -23,13 +22,18 @@ export async function insertUser(db, user) {
 }
 
 export async function selectUser(db, userId) {
-  const { rows } = await db.query(`${SELECT_USERS} WHERE u.id = $1`, [userId]);
+  const { rows } = await db.query(
+    `SELECT ${USER_COLUMNS}, f.id AS farmer_id, f.code AS farmer_code
+     FROM users u LEFT JOIN farmers f ON f.org_id = u.org_id AND f.user_id = u.id
+     WHERE u.id = $1`,
+    [userId],
+  );
   return rows[0];
 }
 
 export async function selectStaffUser(db, scope, userId) {
   const { rows } = await db.query(
-    `${SELECT_USERS} WHERE u.org_id = $1 AND u.id = $2 AND u.role <> 'farmer'`,
+    `${SELECT_STAFF} WHERE u.org_id = $1 AND u.id = $2 AND u.role <> 'farmer'`,
     [scope.orgId, userId],
   );
   return rows[0];
@@ -37,7 +41,7 @@ export async function selectStaffUser(db, scope, userId) {
 
 export async function selectStaffUsers(db, scope, { role, search, active, limit, cursor = [] }) {
   const { rows } = await db.query(
-    `${SELECT_USERS}
+    `${SELECT_STAFF}
      WHERE u.org_id = $1 AND u.role <> 'farmer' AND ($2::text IS NULL OR u.role = $2)
        AND ($3::text IS NULL OR strpos(lower(u.name), lower($3)) > 0)
        AND ($4::boolean IS NULL OR u.active = $4)
