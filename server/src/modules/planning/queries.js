@@ -6,8 +6,8 @@ const ESTIMATE_DAY_COUNT = 7;
 
 export async function selectDaySummaries(db, scope, siteIds, date) {
   const { rows } = await db.query(
-    `SELECT site_id, shift, milk_type, accepted_count, rejected_count, millilitres * 0.001 AS litres,
-            fat_weight * 0.000001 AS fat_litres, snf_weight * 0.000001 AS snf_litres
+    `SELECT site_id, shift, milk_type, accepted_count, rejected_count, millilitres, fat_weight,
+            snf_weight
      FROM ${SUMMARY_SOURCE}`,
     listFilterValues(scope, { siteIds, from: date, to: date }),
   );

@@ -1,4 +1,4 @@
-import { KILOGRAMS_PER_LITRE, SHIFTS } from "@doodhbahi/domain/constants";
+import { KILOGRAMS_PER_LITRE, MILK_TYPES, SHIFTS } from "@doodhbahi/domain/constants";
 import { addDaysToDate } from "@doodhbahi/domain/dates";
 import { sumField } from "@doodhbahi/domain/decimals";
 import { FORECAST_HISTORY_DAYS, forecastLitres } from "@doodhbahi/domain/forecast";
@@ -14,43 +14,54 @@ import { selectDaySummaries, selectUnreportedShifts } from "./queries.js";
 // A week more than the forecast needs tells a day without milk from the start of collection.
 const HISTORY_DAY_COUNT = FORECAST_HISTORY_DAYS + 7;
 
-function sumIntake(summaries = [], unreportedSites = []) {
+/** Returns the exact sum of the bigint column `field` as a Big. */
+function sumIntegers(summaries, field) {
+  return Big(summaries.reduce((total, summary) => total + BigInt(summary[field]), 0n).toString());
+}
+
+function sumIntake(summaries = []) {
+  // A weight is millilitres times tenths of a percent, which is microlitres of fat or SNF.
   const sumKilograms = (field) =>
-    Big(sumField(summaries, field, 6))
-      .times(KILOGRAMS_PER_LITRE)
-      .toFixed(3);
+    sumIntegers(summaries, field).times("0.000001").times(KILOGRAMS_PER_LITRE).toFixed(3);
   return {
-    litres: sumField(summaries, "litres", 3),
-    fat_kg: sumKilograms("fat_litres"),
-    snf_kg: sumKilograms("snf_litres"),
-    estimated_litres: sumField(unreportedSites, "estimated_litres", 3),
+    litres: sumIntegers(summaries, "millilitres").times("0.001").toFixed(3),
+    fat_kg: sumKilograms("fat_weight"),
+    snf_kg: sumKilograms("snf_weight"),
   };
+}
+
+function sumEstimates(unreportedSites = []) {
+  return sumField(unreportedSites, "estimated_litres", 3);
 }
 
 /** Returns a Map from each site id to the `rows` of that site and of its descendants. */
 function groupBySubtree(rows, sitesById) {
-  const rolledUpRows = rows.flatMap((row) =>
-    getSitePath(sitesById, row.site_id).map((site_id) => ({ ...row, site_id })),
-  );
-  return groupRecords(rolledUpRows, (row) => row.site_id);
+  const rowsBySiteId = new Map();
+  for (const row of rows) {
+    for (const siteId of getSitePath(sitesById, row.site_id)) {
+      if (!rowsBySiteId.has(siteId)) rowsBySiteId.set(siteId, []);
+      rowsBySiteId.get(siteId).push(row);
+    }
+  }
+  return rowsBySiteId;
 }
 
 function buildShiftPlan(summaries, unreportedSites, sitesById) {
   const summariesBySite = groupBySubtree(summaries, sitesById);
   const unreportedBySite = groupBySubtree(unreportedSites, sitesById);
+  const summariesByMilkType = groupRecords(summaries, (summary) => summary.milk_type);
   return {
-    ...sumIntake(summaries, unreportedSites),
-    milk_types: [...groupRecords(summaries, (summary) => summary.milk_type)].map(
-      ([milk_type, rows]) => {
-        const { estimated_litres, ...intake } = sumIntake(rows);
-        return { milk_type, ...intake };
-      },
+    ...sumIntake(summaries),
+    estimated_litres: sumEstimates(unreportedSites),
+    milk_types: MILK_TYPES.filter((milkType) => summariesByMilkType.has(milkType)).map(
+      (milk_type) => ({ milk_type, ...sumIntake(summariesByMilkType.get(milk_type)) }),
     ),
     sites: [...sitesById.values()]
       .filter(({ id }) => summariesBySite.has(id) || unreportedBySite.has(id))
       .map((site) => ({
         ...site,
-        ...sumIntake(summariesBySite.get(site.id), unreportedBySite.get(site.id)),
+        ...sumIntake(summariesBySite.get(site.id)),
+        estimated_litres: sumEstimates(unreportedBySite.get(site.id)),
       })),
     unreported_sites: unreportedSites,
   };

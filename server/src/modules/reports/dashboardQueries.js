@@ -1,24 +1,26 @@
 import {
   buildCountSum,
+  buildDailySource,
   buildLitresSum,
   buildMoneySum,
   buildWeightedAverage,
   HAS_ACTIVE_FARMER,
   listFilterValues,
-  RANGE_DATES,
   SUMMARY_SOURCE,
 } from "./source.js";
+
+const DAILY_SOURCE = buildDailySource([
+  "millilitres",
+  "fat_weight",
+  "snf_weight",
+  "rejected_count",
+  "unpaid_paise",
+]);
 
 /** Returns the totals of the range with its daily `trend`, which includes days without milk. */
 export async function selectPeriodTotals(db, scope, filters) {
   const { rows } = await db.query(
-    `WITH days AS (
-       SELECT date, sum(millilitres) AS millilitres, sum(fat_weight) AS fat_weight,
-              sum(snf_weight) AS snf_weight, sum(rejected_count) AS rejected_count,
-              sum(unpaid_paise) AS unpaid_paise
-       FROM ${SUMMARY_SOURCE} GROUP BY date
-     )
-     SELECT ${buildLitresSum("millilitres")} AS total_litres,
+    `SELECT ${buildLitresSum("millilitres")} AS total_litres,
             ${buildWeightedAverage("fat_weight")} AS average_fat,
             ${buildWeightedAverage("snf_weight")} AS average_snf,
             ${buildCountSum("rejected_count")} AS rejection_count,
@@ -27,7 +29,7 @@ export async function selectPeriodTotals(db, scope, filters) {
               json_build_object('date', date, 'litres', (coalesce(millilitres, 0) * 0.001)::text)
               ORDER BY date
             ) AS trend
-     FROM ${RANGE_DATES} LEFT JOIN days USING (date)`,
+     FROM ${DAILY_SOURCE}`,
     listFilterValues(scope, filters),
   );
   return rows[0];

@@ -4,12 +4,13 @@
 import { QUALITY_BAND_STARTS } from "@doodhbahi/domain/qualityBands";
 import {
   buildCountSum,
+  buildDailySource,
   buildLitresSum,
   buildMoneySum,
   buildWeightedAverage,
   FARMER_SOURCE,
   FILTER_CONDITION,
-  RANGE_DATES,
+  PERIOD_CONDITION,
   SUMMARY_SOURCE,
 } from "./source.js";
 
@@ -24,11 +25,13 @@ const PRODUCTION_COLUMNS = {
   amount: buildMoneySum("paise"),
 };
 
-const DAILY_SOURCE = `${RANGE_DATES} LEFT JOIN (
-  SELECT date, sum(millilitres) AS millilitres, sum(fat_weight) AS fat_weight,
-         sum(snf_weight) AS snf_weight, sum(accepted_count) AS accepted_count, sum(paise) AS paise
-  FROM ${SUMMARY_SOURCE} GROUP BY date
-) days USING (date)`;
+const DAILY_SOURCE = buildDailySource([
+  "millilitres",
+  "fat_weight",
+  "snf_weight",
+  "accepted_count",
+  "paise",
+]);
 
 /** Reads the collections of only the farmers on one page, and the totals from the summaries. */
 function defineFarmerGrouping(columns, from = FARMER_SOURCE, totalsFrom = SUMMARY_SOURCE) {
@@ -141,7 +144,7 @@ export const REPORTS = {
           WHERE org_id = $1 AND former_site_ids <> '{}' AND record.id = ANY(former_site_ids)
         ) f, LATERAL (
           SELECT FROM collections
-          WHERE ${FILTER_CONDITION} AND farmer_id = f.id AND site_id = record.id
+          WHERE org_id = $1 AND farmer_id = f.id AND site_id = record.id AND ${PERIOD_CONDITION}
             AND status <> 'voided'
           ORDER BY date LIMIT 1
         ) served)`,
