@@ -14,6 +14,7 @@ function AndroidDatePicker({ date, maximumDate, onSelect, onClose }) {
     maximumDate,
     onValueChange: (_event, selectedDate) => onSelect(formatBusinessDate(selectedDate)),
     onDismiss: onClose,
+    onError: onClose,
   });
   return <DateTimePicker mode="date" {...pickerProps} />;
 }

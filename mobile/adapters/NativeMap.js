@@ -1,6 +1,27 @@
-import { useEffect, useRef } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Marker } from "react-native-maps";
+
+/** Google Maps puts a marker's bottom edge on its coordinate. Apple Maps needs an offset for that. */
+function BottomAnchoredMarker({ marker: { lat, lng, label, content, onPress } }) {
+  const [height, setHeight] = useState(0);
+  return (
+    <Marker
+      coordinate={{ latitude: lat, longitude: lng }}
+      centerOffset={{ x: 0, y: -height / 2 }}
+      accessibilityLabel={label}
+      onPress={onPress}
+    >
+      {/* Android sizes the marker's bitmap by its first native child, so this must not collapse. */}
+      <View
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
+        {content}
+      </View>
+    </Marker>
+  );
+}
 
 /** Has the same props as screens/sites/CoordinateMap. */
 function NativeMap({ region, markers, onRegionChange, onPress }) {
@@ -9,7 +30,9 @@ function NativeMap({ region, markers, onRegionChange, onPress }) {
 
   // Controlling MapView's `region` prop would fight the user's gestures.
   useEffect(() => {
-    if (region !== shownRegionRef.current) mapRef.current.animateToRegion(region);
+    if (region === shownRegionRef.current) return;
+    shownRegionRef.current = region;
+    mapRef.current.animateToRegion(region);
   }, [region]);
 
   function handleRegionChange(newRegion) {
@@ -35,14 +58,7 @@ function NativeMap({ region, markers, onRegionChange, onPress }) {
       onPress={handlePress}
     >
       {markers.map((marker) => (
-        <Marker
-          key={marker.key}
-          coordinate={{ latitude: marker.lat, longitude: marker.lng }}
-          accessibilityLabel={marker.label}
-          onPress={marker.onPress}
-        >
-          {marker.content}
-        </Marker>
+        <BottomAnchoredMarker key={marker.key} marker={marker} />
       ))}
     </MapView>
   );

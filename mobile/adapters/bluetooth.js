@@ -1,9 +1,11 @@
 import { PermissionsAndroid, Platform } from "react-native";
-import { BleErrorCode, BleManager, State } from "react-native-ble-plx";
+import { BleErrorCode, BleManager, ScanMode, State } from "react-native-ble-plx";
 import { AppError } from "../utils/AppError";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const ANDROID_12_API_LEVEL = 31;
+// Android's default mode listens for only a fraction of the time, and can miss a box for long.
+const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency };
 
 const SERIAL_PROFILES = [
   // Nordic UART
@@ -117,12 +119,19 @@ export function createBluetoothAdapter() {
     /** Reports named devices as `{ id, name }`. Resolves to a function that stops the scan. */
     async startScan({ onDevice, onError }) {
       const readyManager = await getReadyManager();
-      // No service filter, because many serial modules do not advertise their service.
-      await readyManager.startDeviceScan(null, null, (error, device) => {
+
+      function handleScanResult(error, device) {
         const name = device?.localName ?? device?.name;
         if (error) onError(convertScanError(error));
         else if (name) onDevice({ id: device.id, name });
-      });
+      }
+
+      try {
+        // No service filter, because many serial modules do not advertise their service.
+        await readyManager.startDeviceScan(null, SCAN_OPTIONS, handleScanResult);
+      } catch (error) {
+        throw convertScanError(error);
+      }
       return () => readyManager.stopDeviceScan();
     },
 

@@ -8,7 +8,7 @@ function redactText(text) {
 }
 
 /** Keeps the stack trace and device facts, and drops every part that can hold personal data. */
-export function removePersonalData({ user, request, extra, breadcrumbs, contexts, ...event }) {
+function removePersonalData({ user, request, extra, breadcrumbs, contexts, ...event }) {
   const { name, ...device } = contexts?.device ?? {};
   return {
     ...event,

@@ -11,6 +11,17 @@ const SHARED_FILE_LIFETIME_MS = 5 * 60 * 1000;
 const CSV_TYPE = { mimeType: "text/csv", UTI: "public.comma-separated-values-text" };
 const PDF_TYPE = { mimeType: "application/pdf", UTI: "com.adobe.pdf" };
 
+// Reserved by a file system, or refused in a path by Android's URI parser.
+const UNSAFE_CHARACTER_PATTERN = /[\\/:*?"<>|#%^[\]\s]/g;
+// A file name holds 255 bytes on Android, and a Devanagari or Gujarati character takes 3.
+const MAX_BASE_NAME_LENGTH = 80;
+
+function sanitiseFileName(fileName) {
+  const extensionIndex = fileName.lastIndexOf(".");
+  const baseName = fileName.slice(0, Math.min(extensionIndex, MAX_BASE_NAME_LENGTH));
+  return baseName.replace(UNSAFE_CHARACTER_PATTERN, "-") + fileName.slice(extensionIndex);
+}
+
 function deleteIfPresent(fileOrDirectory) {
   if (fileOrDirectory.exists) fileOrDirectory.delete();
 }
@@ -25,7 +36,7 @@ export function createFilesAdapter() {
     const directory = new Directory(exportsDirectory, generateUuid());
     directory.create({ intermediates: true });
     try {
-      const file = new File(directory, fileName.replace(/[\\/:*?"<>|#%[\]\s]/g, "-"));
+      const file = new File(directory, sanitiseFileName(fileName));
       await writeFile(file);
       await Sharing.shareAsync(file.uri, type);
     } finally {

@@ -3,6 +3,11 @@ import { Platform } from "react-native";
 
 const CHANNEL_ID = "default";
 
+/** iOS stores a notification's data as a property list, which has no null. */
+function omitEmptyValues(data) {
+  return Object.fromEntries(Object.entries(data).filter(([, value]) => value));
+}
+
 export function createNotificationsAdapter() {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -44,7 +49,7 @@ export function createNotificationsAdapter() {
       const trigger = Platform.OS === "android" ? { channelId: CHANNEL_ID } : null;
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, data },
+        content: { title, body, sound: true, data: omitEmptyValues(data) },
         trigger,
       });
     },

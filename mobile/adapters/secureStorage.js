@@ -4,7 +4,15 @@ import * as SecureStore from "expo-secure-store";
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureStorage = {
-  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  /** A value that Android's keystore cannot decrypt counts as missing, so signing in replaces it. */
+  async getItem(key) {
+    try {
+      return await SecureStore.getItemAsync(key, OPTIONS);
+    } catch (error) {
+      if (error.code !== "ERR_DECRYPT") throw error;
+      return null;
+    }
+  },
   setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
   removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
 };
