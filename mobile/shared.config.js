@@ -1,8 +1,37 @@
-const { withGradleProperties } = require("expo/config-plugins");
+const { withAndroidManifest, withGradleProperties } = require("expo/config-plugins");
 const { version } = require("./package.json");
 
 const BRAND_COLOR = "#047857";
 const STORAGE_SIZE_PROPERTY = { type: "property", key: "AsyncStorage_db_size_in_MB", value: "200" };
+
+const UNUSED_ANDROID_PERMISSIONS = [
+  // From Expo's template and modules
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.RECORD_AUDIO",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  // From androidx.biometric, which expo-secure-store depends on
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  // From the install referrer and ShortcutBadger, which expo-notifications depends on
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
 
 /** Android's default of 6 MB would not hold several offline days of a large site. */
 function withLargerStorage(config) {
@@ -14,15 +43,28 @@ function withLargerStorage(config) {
   });
 }
 
+/**
+ * react-native-ble-plx declares expo-location's permissions again with a maxSdkVersion, and Google
+ * Play refuses an app whose declarations of one permission differ.
+ */
+function withoutDuplicateLocationPermissions(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    for (const permission of manifestConfig.modResults.manifest["uses-permission-sdk-23"])
+      permission.$["tools:node"] = "remove";
+    return manifestConfig;
+  });
+}
+
 /** Shared with the development app, which has another root directory and API address. */
 function buildAppConfig({ apiUrl, assetDirectory, environment }) {
   const {
     APP_ID = "app.doodhbahi",
+    BUILD_NUMBER = "1",
     GOOGLE_MAPS_API_KEY,
     GOOGLE_SERVICES_FILE,
     SENTRY_DSN,
   } = environment;
-  return withLargerStorage({
+  const config = {
     name: "DoodhBahi",
     slug: "doodhbahi",
     version,
@@ -32,25 +74,24 @@ function buildAppConfig({ apiUrl, assetDirectory, environment }) {
     icon: `${assetDirectory}/icon.png`,
     ios: {
       bundleIdentifier: APP_ID,
+      buildNumber: BUILD_NUMBER,
+      config: { usesNonExemptEncryption: false },
       infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
     },
     android: {
       package: APP_ID,
+      versionCode: Number(BUILD_NUMBER),
       // A restored backup would replay another phone's sync queue and cached personal data.
       allowBackup: false,
       adaptiveIcon: { foregroundImage: `${assetDirectory}/mark.png`, backgroundColor: BRAND_COLOR },
       googleServicesFile: GOOGLE_SERVICES_FILE,
-      blockedPermissions: [
-        "SYSTEM_ALERT_WINDOW",
-        "READ_EXTERNAL_STORAGE",
-        "WRITE_EXTERNAL_STORAGE",
-        "RECORD_AUDIO",
-      ].map((name) => `android.permission.${name}`),
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
       "expo-background-task",
       "expo-font",
-      "expo-localization",
+      // Otherwise a phone set to Urdu would mirror every screen, the keypad included.
+      ["expo-localization", { supportsRTL: false }],
       "@react-native-community/datetimepicker",
       [
         "expo-camera",
@@ -66,7 +107,8 @@ function buildAppConfig({ apiUrl, assetDirectory, environment }) {
           locationWhenInUsePermission: "DoodhBahi uses your location to place a site on the map.",
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // expo-location links CoreMotion, so the App Store refuses a build without this text.
+          motionUsagePermission: "DoodhBahi does not read your motion or fitness activity.",
         },
       ],
       [
@@ -94,7 +136,8 @@ function buildAppConfig({ apiUrl, assetDirectory, environment }) {
       ...(SENTRY_DSN ? ["@sentry/react-native/expo"] : []),
     ],
     extra: { apiUrl, sentryDsn: SENTRY_DSN, hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
-  });
+  };
+  return withLargerStorage(withoutDuplicateLocationPermissions(config));
 }
 
 module.exports = { buildAppConfig };
