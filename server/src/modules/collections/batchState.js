@@ -28,7 +28,7 @@ function storeCollection(state, collection) {
 export async function loadBatchState(client, scope, clock, operations) {
   // A collection's site, farmer, date and shift never change, so they can be read before the lock.
   const corrections = operations.filter(isCorrection);
-  const correctedKeys = await queries.selectCollectionKeys(
+  const correctedKeys = await queries.selectCollectionsById(
     client,
     scope,
     listDistinct(corrections, "id"),
@@ -36,15 +36,14 @@ export async function loadBatchState(client, scope, clock, operations) {
   const keys = [...operations.filter((operation) => !isCorrection(operation)), ...correctedKeys];
 
   const lockedSiteIds = await lockSites(client, scope, listDistinct(keys, "site_id"));
-  const collections = await queries.selectRelatedCollections(client, scope, keys);
+  const { farmers, related_ids } = await queries.selectFarmersAndRelatedIds(client, scope, keys);
+  const collections = await queries.selectCollectionsById(client, scope, related_ids);
   const state = {
     client,
     scope,
     now: clock.now(),
     latestDate: getLatestDate(clock, scope.timeZone),
-    farmersById: indexById(
-      await queries.selectBatchFarmers(client, scope, listDistinct(keys, "farmer_id")),
-    ),
+    farmersById: indexById(farmers),
     pricingData: await loadPricingData(
       client,
       scope,

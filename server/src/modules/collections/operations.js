@@ -23,7 +23,7 @@ const CORRECTION_ERRORS = {
 
 /** Returns the phone's `timestamp`, capped at `now` in case the phone's clock is ahead. */
 function resolveTimestamp(timestamp, now) {
-  return timestamp ? new Date(Math.min(Date.parse(timestamp), now)) : now;
+  return timestamp && Date.parse(timestamp) < now ? timestamp : now.toISOString();
 }
 
 /** Returns whether `collection` overrides the one-entry rule, or throws 409 if it may not. */

@@ -19,6 +19,7 @@ const MUTABLE_COLUMNS = [
 ];
 const COLUMNS = `id, site_id, farmer_id, date, shift, milk_type, operator_id, cycle_id, created_at,
   ${MUTABLE_COLUMNS.join(", ")}`;
+const FARMER_COLUMNS = "id, site_id, former_site_ids, user_id, name, milk_type, active";
 
 const INSERT_COLLECTIONS = `
   WITH inserted AS (
@@ -27,45 +28,48 @@ const INSERT_COLLECTIONS = `
   )
   ${buildSummaryAddition("inserted")}`;
 
-export async function selectCollectionKeys(db, scope, collectionIds) {
+export async function selectCollectionsById(db, scope, collectionIds) {
   if (collectionIds.length === 0) return [];
+  const { rows } = await db.query("SELECT * FROM collections WHERE org_id = $1 AND id = ANY($2)", [
+    scope.orgId,
+    collectionIds,
+  ]);
+  return rows;
+}
+
+/**
+ * Returns `{ farmers, related_ids }`: the farmers of `keys`, and the ids of the collections that
+ * share an id, or a farmer, date and shift, with one of `keys`.
+ */
+export async function selectFarmersAndRelatedIds(db, scope, keys) {
+  const { rows } = await db.query({
+    name: "selectFarmersAndRelatedIds",
+    text: `WITH keys AS (
+             SELECT * FROM json_to_recordset($2) AS k (id uuid, farmer_id uuid, date date, shift text)
+           ), batch_farmers AS (
+             SELECT ${FARMER_COLUMNS} FROM farmers
+             WHERE org_id = $1 AND id = ANY(ARRAY(SELECT farmer_id FROM keys))
+           )
+           SELECT to_json(ARRAY(SELECT batch_farmers FROM batch_farmers)) AS farmers,
+                  ARRAY(
+                    SELECT related.id FROM keys k, LATERAL (
+                      SELECT id FROM collections WHERE org_id = $1 AND id = k.id
+                      UNION ALL
+                      SELECT id FROM collections
+                      WHERE (org_id, farmer_id, date, shift) = ($1, k.farmer_id, k.date, k.shift)
+                    ) related
+                  ) AS related_ids`,
+    values: [scope.orgId, JSON.stringify(keys, ["id", "farmer_id", "date", "shift"])],
+  });
+  return rows[0];
+}
+
+export async function selectDeliveringFarmer(db, scope, farmerId) {
   const { rows } = await db.query(
-    `SELECT id, site_id, farmer_id, date, shift FROM collections
-     WHERE org_id = $1 AND id = ANY($2)`,
-    [scope.orgId, collectionIds],
+    `SELECT ${FARMER_COLUMNS} FROM farmers WHERE org_id = $1 AND id = $2`,
+    [scope.orgId, farmerId],
   );
-  return rows;
-}
-
-/** Returns the collections that share an id, or a farmer, date and shift, with one of `keys`. */
-export async function selectRelatedCollections(db, scope, keys) {
-  const { rows } = await db.query({
-    name: "selectRelatedCollections",
-    text: `SELECT related.*
-           FROM unnest($2::uuid[], $3::uuid[], $4::date[], $5::text[])
-                  AS k (id, farmer_id, date, shift),
-           LATERAL (
-             SELECT org_id, ${COLUMNS} FROM collections WHERE org_id = $1 AND id = k.id
-             UNION ALL
-             SELECT org_id, ${COLUMNS} FROM collections
-             WHERE org_id = $1 AND farmer_id = k.farmer_id AND date = k.date AND shift = k.shift
-           ) related`,
-    values: [
-      scope.orgId,
-      ...["id", "farmer_id", "date", "shift"].map((field) => keys.map((key) => key[field])),
-    ],
-  });
-  return rows;
-}
-
-export async function selectBatchFarmers(db, scope, farmerIds) {
-  const { rows } = await db.query({
-    name: "selectBatchFarmers",
-    text: `SELECT id, site_id, former_site_ids, user_id, name, milk_type, active FROM farmers
-           WHERE org_id = $1 AND id = ANY($2)`,
-    values: [scope.orgId, farmerIds],
-  });
-  return rows;
+  return rows[0];
 }
 
 /** Also updates the shift summaries. Call it under the site lock. */

@@ -4,7 +4,7 @@ import { ApiError, requireRecord } from "../../http/errors.js";
 import { requireRecordInScope } from "../../http/scope.js";
 import { insertAuditEvents } from "../audit/queries.js";
 import { requireFarmerAtSite } from "../collections/operations.js";
-import { selectBatchFarmers, selectCollectionKeys } from "../collections/queries.js";
+import { selectCollectionsById, selectDeliveringFarmer } from "../collections/queries.js";
 import { runWithLockedFarmer } from "../farmers/access.js";
 import { insertNotifications } from "../notifications/queries.js";
 import { selectAdminIds } from "../notifications/recipients.js";
@@ -25,12 +25,12 @@ export async function getOverrideRequestDetail(db, scope, requestId) {
 
 /** Returns the site, farmer, date and shift that `operation` concerns, checked against `scope`. */
 async function resolveSubject(db, scope, operation) {
-  const [stored] = await selectCollectionKeys(db, scope, [operation.id]);
+  const [stored] = await selectCollectionsById(db, scope, [operation.id]);
   if (stored || isCorrection(operation))
     return requireRecordInScope(scope, stored, "collection", operation.id);
 
   await getSiteInScope(db, scope, operation.site_id);
-  const [farmer] = await selectBatchFarmers(db, scope, [operation.farmer_id]);
+  const farmer = await selectDeliveringFarmer(db, scope, operation.farmer_id);
   requireFarmerAtSite(farmer, operation);
   const { chart_id } = operation;
   if (chart_id) requireRecord(await selectRateChart(db, scope, chart_id), "rate chart", chart_id);
@@ -78,7 +78,7 @@ export async function createOverrideRequest({ pool }, scope, values) {
 /** Repeating a decision changes nothing; reversing one is refused. */
 export async function decideOverrideRequest({ pool, clock }, scope, requestId, decision) {
   const { farmer_id } = await getOverrideRequestDetail(pool, scope, requestId);
-  const [farmer] = await selectBatchFarmers(pool, scope, [farmer_id]);
+  const farmer = await selectDeliveringFarmer(pool, scope, farmer_id);
   const lockTarget = { farmerId: farmer_id, otherSiteIds: farmer.former_site_ids };
   return runWithLockedFarmer(pool, scope, lockTarget, async (client) => {
     const request = await getOverrideRequestDetail(client, scope, requestId);
