@@ -6,9 +6,8 @@ const GROUPED_PATTERN = /^-?([1-9]\d{0,2}(,\d{3})+|[1-9]\d?(,\d{2})+,\d{3})(\.\d
 
 /** Converts Devanagari (U+0966–096F) and Gujarati (U+0AE6–0AEF) digits to ASCII. */
 export function convertDigitsToAscii(text) {
-  return text
-    .replace(/[०-९]/g, (digit) => digit.charCodeAt(0) - 0x0966)
-    .replace(/[૦-૯]/g, (digit) => digit.charCodeAt(0) - 0x0ae6);
+  // In both scripts, zero is at offset 6 of a block of 16 code points.
+  return text.replace(/[०-९૦-૯]/g, (digit) => (digit.charCodeAt(0) % 16) - 6);
 }
 
 /** Returns `input` as an ASCII decimal string, or null. A comma is the decimal separator. */

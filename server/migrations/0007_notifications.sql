@@ -4,19 +4,21 @@
 CREATE TABLE notifications (
   org_id uuid NOT NULL,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
+  -- Orders the inbox. One batch writes many rows within a millisecond.
+  sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   user_id uuid NOT NULL,
   event text NOT NULL,
   record_id uuid,
-  params jsonb NOT NULL,
+  params json NOT NULL,
   read boolean NOT NULL DEFAULT false,
   -- The push outbox.
   is_push_pending boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp(),
-  PRIMARY KEY (org_id, user_id, created_at, id),
+  -- Includes read, so that the unread count needs no index of its own.
+  PRIMARY KEY (org_id, user_id, sequence_number) INCLUDE (read),
   FOREIGN KEY (org_id, user_id) REFERENCES users (org_id, id) ON DELETE CASCADE
 );
-CREATE INDEX notifications_unread_index ON notifications (org_id, user_id) WHERE NOT read;
-CREATE INDEX notifications_outbox_index ON notifications (created_at) WHERE is_push_pending;
+CREATE INDEX notifications_outbox_index ON notifications (sequence_number) WHERE is_push_pending;
 CREATE INDEX notifications_age_index ON notifications USING brin (created_at);
 
 -- Deleted with its session, so a phone that signed out receives nothing.

@@ -86,12 +86,12 @@ export const dateSchema = z.iso
 
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .refine(
-    (timestamp) => Date.parse(timestamp) >= 0 && timestamp < "9999",
-    describeCheck("invalid", "must be in the years 1970 to 9998"),
-  )
   // PostgreSQL refuses some valid UTC offsets, so the output is always in UTC.
-  .transform((timestamp) => new Date(timestamp).toISOString());
+  .transform((timestamp) => new Date(timestamp).toISOString())
+  .refine(
+    (timestamp) => timestamp >= "1970" && timestamp < "9999",
+    describeCheck("invalid", "must be in the years 1970 to 9998"),
+  );
 
 /** Checks the form only. The server validates the number against its country's numbering plan. */
 export const phoneSchema = z

@@ -14,7 +14,10 @@ export async function selectSessionScope(db, sessionId) {
            FROM sessions s
            JOIN users u ON u.id = s.user_id AND u.active
            LEFT JOIN organisations o ON o.id = u.org_id
-           LEFT JOIN farmers f ON f.org_id = u.org_id AND f.user_id = u.id
+           LEFT JOIN LATERAL (
+             SELECT id, site_id FROM farmers
+             WHERE u.role = 'farmer' AND org_id = u.org_id AND user_id = u.id LIMIT 1
+           ) f ON true
            WHERE s.id = $1`,
     values: [sessionId],
   });

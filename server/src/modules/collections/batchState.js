@@ -10,8 +10,7 @@ import { indexById, listDistinct } from "@doodhbahi/domain/records";
 import { getLatestDate } from "../../clock.js";
 import { lockSites } from "../../db/locks.js";
 import { insertAuditEvents } from "../audit/queries.js";
-import { insertNotifications } from "../notifications/queries.js";
-import { loadPricingData } from "../rateCharts/pricingData.js";
+import { createPricingData } from "../rateCharts/pricingData.js";
 import { buildAuditEvent, buildNotification, isAudited } from "./events.js";
 import * as queries from "./queries.js";
 
@@ -36,20 +35,15 @@ export async function loadBatchState(client, scope, clock, operations) {
   const keys = [...operations.filter((operation) => !isCorrection(operation)), ...correctedKeys];
 
   const lockedSiteIds = await lockSites(client, scope, listDistinct(keys, "site_id"));
-  const { farmers, related_ids } = await queries.selectFarmersAndRelatedIds(client, scope, keys);
-  const collections = await queries.selectCollectionsById(client, scope, related_ids);
+  const inputs = await queries.selectBatchInputs(client, scope, lockedSiteIds, keys);
+  const collections = await queries.selectCollectionsById(client, scope, inputs.related_ids);
   const state = {
     client,
     scope,
-    now: clock.now(),
+    now: clock.now().toISOString(),
     latestDate: getLatestDate(clock, scope.timeZone),
-    farmersById: indexById(farmers),
-    pricingData: await loadPricingData(
-      client,
-      scope,
-      lockedSiteIds,
-      listDistinct([...operations, ...collections], "chart_id"),
-    ),
+    farmersById: indexById(inputs.farmers),
+    pricingData: createPricingData(client, scope, inputs),
     appliedOperationIds: new Set(
       await queries.selectAppliedOperationIds(
         client,
@@ -97,13 +91,13 @@ export async function saveBatchState({ client, scope, changes, collectionsById }
     updated.filter((row) => !isInOneEntryIndex(row)),
   );
   await queries.updateCollections(client, scope, updated.filter(isInOneEntryIndex));
-  await queries.insertCollections(
+  await queries.insertCollectionsAndNotifications(
     client,
     scope,
     collections.filter(({ id }) => createdIds.has(id)),
+    changes.map(buildNotification),
   );
 
   await queries.insertAppliedOperationIds(client, scope, listDistinct(operations, "operation_id"));
   await insertAuditEvents(client, scope, changes.filter(isAudited).map(buildAuditEvent));
-  await insertNotifications(client, scope, changes.map(buildNotification));
 }

@@ -21,9 +21,9 @@ const CORRECTION_ERRORS = {
   },
 };
 
-/** Returns the phone's `timestamp`, capped at `now` in case the phone's clock is ahead. */
+/** Returns the phone's UTC `timestamp`, capped at `now` in case the phone's clock is ahead. */
 function resolveTimestamp(timestamp, now) {
-  return timestamp && Date.parse(timestamp) < now ? timestamp : now.toISOString();
+  return timestamp && timestamp < now ? timestamp : now;
 }
 
 /** Returns whether `collection` overrides the one-entry rule, or throws 409 if it may not. */

@@ -2,9 +2,12 @@ import { findAcceptedPrice, priceCollection } from "@doodhbahi/domain/pricing";
 import { ApiError, requireRecord } from "../../http/errors.js";
 import { attachCells } from "../rateCharts/cells.js";
 import { loadChartInForce } from "../rateCharts/pricingData.js";
+import { selectRateChart } from "../rateCharts/queries.js";
 
-function loadChart({ db, scope, charts }, chartId) {
-  const chart = charts.find(({ id }) => id === chartId);
+/** Unlike `charts`, which are live, the chart `chartId` may be archived. */
+async function loadChart({ db, scope, charts }, chartId) {
+  const chart =
+    charts.find(({ id }) => id === chartId) ?? (await selectRateChart(db, scope, chartId));
   return attachCells(db, scope, requireRecord(chart, "rate chart", chartId));
 }
 

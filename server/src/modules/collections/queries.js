@@ -1,3 +1,5 @@
+import { buildNotificationInsert } from "../notifications/queries.js";
+import { SELECT_SITES_AND_CHARTS } from "../rateCharts/queries.js";
 import { buildSummaryAddition, refreshShiftSummaries } from "../shiftSummaries/queries.js";
 
 const MUTABLE_COLUMNS = [
@@ -21,11 +23,32 @@ const COLUMNS = `id, site_id, farmer_id, date, shift, milk_type, operator_id, cy
   ${MUTABLE_COLUMNS.join(", ")}`;
 const FARMER_COLUMNS = "id, site_id, former_site_ids, user_id, name, milk_type, active";
 
+// An upload reads with one statement and writes with one, because round trips dominate its time.
+// LIMIT 1 keeps each lookup on the primary key even before the table has statistics.
+const SELECT_BATCH_INPUTS = `
+  WITH keys AS (
+    SELECT * FROM json_to_recordset($3) AS k (id uuid, farmer_id uuid, date date, shift text)
+  ), batch_farmers AS (
+    SELECT f.* FROM keys k, LATERAL (
+      SELECT ${FARMER_COLUMNS} FROM farmers WHERE org_id = $1 AND id = k.farmer_id LIMIT 1
+    ) f
+  ), related AS (
+    SELECT c.id FROM keys k, LATERAL (
+      SELECT id FROM collections WHERE org_id = $1 AND id = k.id
+      UNION ALL
+      SELECT id FROM collections
+      WHERE (org_id, farmer_id, date, shift) = ($1, k.farmer_id, k.date, k.shift)
+    ) c
+  )
+  SELECT sites, charts, to_json(ARRAY(SELECT batch_farmers FROM batch_farmers)) AS farmers,
+         ARRAY(SELECT id FROM related) AS related_ids
+  FROM (${SELECT_SITES_AND_CHARTS}) pricing`;
+
 const INSERT_COLLECTIONS = `
   WITH inserted AS (
     INSERT INTO collections (org_id, ${COLUMNS})
     SELECT $1, ${COLUMNS} FROM json_populate_recordset(NULL::collections, $2) RETURNING *
-  )
+  ), notified AS (${buildNotificationInsert("$3")})
   ${buildSummaryAddition("inserted")}`;
 
 export async function selectCollectionsById(db, scope, collectionIds) {
@@ -38,28 +61,14 @@ export async function selectCollectionsById(db, scope, collectionIds) {
 }
 
 /**
- * Returns `{ farmers, related_ids }`: the farmers of `keys`, and the ids of the collections that
- * share an id, or a farmer, date and shift, with one of `keys`.
+ * Returns the `sites` and `charts` that price milk at `siteIds`, the `farmers` of `keys`, and as
+ * `related_ids` the collections that share an id, or a farmer, date and shift, with one of `keys`.
  */
-export async function selectFarmersAndRelatedIds(db, scope, keys) {
+export async function selectBatchInputs(db, scope, siteIds, keys) {
   const { rows } = await db.query({
-    name: "selectFarmersAndRelatedIds",
-    text: `WITH keys AS (
-             SELECT * FROM json_to_recordset($2) AS k (id uuid, farmer_id uuid, date date, shift text)
-           ), batch_farmers AS (
-             SELECT ${FARMER_COLUMNS} FROM farmers
-             WHERE org_id = $1 AND id = ANY(ARRAY(SELECT farmer_id FROM keys))
-           )
-           SELECT to_json(ARRAY(SELECT batch_farmers FROM batch_farmers)) AS farmers,
-                  ARRAY(
-                    SELECT related.id FROM keys k, LATERAL (
-                      SELECT id FROM collections WHERE org_id = $1 AND id = k.id
-                      UNION ALL
-                      SELECT id FROM collections
-                      WHERE (org_id, farmer_id, date, shift) = ($1, k.farmer_id, k.date, k.shift)
-                    ) related
-                  ) AS related_ids`,
-    values: [scope.orgId, JSON.stringify(keys, ["id", "farmer_id", "date", "shift"])],
+    name: "selectBatchInputs",
+    text: SELECT_BATCH_INPUTS,
+    values: [scope.orgId, siteIds, JSON.stringify(keys, ["id", "farmer_id", "date", "shift"])],
   });
   return rows[0];
 }
@@ -73,12 +82,11 @@ export async function selectDeliveringFarmer(db, scope, farmerId) {
 }
 
 /** Also updates the shift summaries. Call it under the site lock. */
-export async function insertCollections(db, scope, collections) {
-  if (collections.length === 0) return;
+export async function insertCollectionsAndNotifications(db, scope, collections, notifications) {
   await db.query({
-    name: "insertCollections",
+    name: "insertCollectionsAndNotifications",
     text: INSERT_COLLECTIONS,
-    values: [scope.orgId, JSON.stringify(collections)],
+    values: [scope.orgId, JSON.stringify(collections), JSON.stringify(notifications)],
   });
 }
 

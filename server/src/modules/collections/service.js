@@ -18,7 +18,9 @@ function listSitesToMarkSynced({ changes, pricingData, now }) {
   const created = changes.filter(({ previous }) => !previous).map(({ collection }) => collection);
   return listDistinct(created, "site_id").filter((siteId) => {
     const { last_synced_at } = pricingData.sitesById.get(siteId);
-    return !last_synced_at || now - Date.parse(last_synced_at) > LAST_SYNC_RESOLUTION_MS;
+    return (
+      !last_synced_at || Date.parse(now) - Date.parse(last_synced_at) > LAST_SYNC_RESOLUTION_MS
+    );
   });
 }
 

@@ -1,30 +1,26 @@
-import { randomUUID } from "node:crypto";
-
 const MAX_UNREAD_COUNT = 100;
+
+/** In the statement, $1 is the org_id and `jsonParameter` a JSON array of notifications. */
+export function buildNotificationInsert(jsonParameter) {
+  return `INSERT INTO notifications (org_id, user_id, event, record_id, params, is_push_pending)
+          SELECT $1, user_id, event, record_id, params,
+                 EXISTS (SELECT FROM push_tokens t WHERE t.user_id = n.user_id)
+          FROM json_populate_recordset(NULL::notifications, ${jsonParameter}) n`;
+}
 
 /** @param notifications `{ user_id, event, record_id, params }` each; render.js lists the events */
 export async function insertNotifications(db, scope, notifications) {
   if (notifications.length === 0) return;
-  // The inbox orders rows of one millisecond by id, so ascending ids keep `notifications` in order.
-  const ids = notifications.map(() => randomUUID()).sort();
-  const rows = notifications.map((notification, index) => ({ ...notification, id: ids[index] }));
-  await db.query({
-    name: "insertNotifications",
-    text: `INSERT INTO notifications (org_id, id, user_id, event, record_id, params, is_push_pending)
-           SELECT $1, id, user_id, event, record_id, params,
-                  EXISTS (SELECT FROM push_tokens t WHERE t.user_id = n.user_id)
-           FROM json_populate_recordset(NULL::notifications, $2) n`,
-    values: [scope.orgId, JSON.stringify(rows)],
-  });
+  await db.query(buildNotificationInsert("$2"), [scope.orgId, JSON.stringify(notifications)]);
 }
 
 export async function selectNotifications(db, scope, { limit, cursor = [] }) {
   const { rows } = await db.query(
     `SELECT * FROM notifications
      WHERE org_id = $1 AND user_id = $2
-       AND ($3::timestamptz IS NULL OR (created_at, id) < ($3, $4::uuid))
-     ORDER BY created_at DESC, id DESC LIMIT $5`,
-    [scope.orgId, scope.userId, cursor[0], cursor[1], limit + 1],
+       AND ($3::bigint IS NULL OR sequence_number < $3)
+     ORDER BY sequence_number DESC LIMIT $4`,
+    [scope.orgId, scope.userId, cursor[0], limit + 1],
   );
   return rows;
 }
@@ -61,12 +57,12 @@ export async function markNotificationsRead(db, scope, recordId) {
 export async function claimPendingPushes(db, limit) {
   const { rows } = await db.query(
     `WITH claimed AS MATERIALIZED (
-       SELECT org_id, user_id, created_at, id FROM notifications
-       WHERE is_push_pending ORDER BY created_at LIMIT $1 FOR UPDATE SKIP LOCKED
+       SELECT org_id, user_id, sequence_number FROM notifications
+       WHERE is_push_pending ORDER BY sequence_number LIMIT $1 FOR UPDATE SKIP LOCKED
      )
      UPDATE notifications n SET is_push_pending = false
      FROM claimed c JOIN organisations o ON o.id = c.org_id JOIN users u ON u.id = c.user_id
-     WHERE (n.org_id, n.user_id, n.created_at, n.id) = (c.org_id, c.user_id, c.created_at, c.id)
+     WHERE (n.org_id, n.user_id, n.sequence_number) = (c.org_id, c.user_id, c.sequence_number)
      RETURNING n.*, u.language, o.currency`,
     [limit],
   );

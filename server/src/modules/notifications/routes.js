@@ -1,4 +1,4 @@
-import { createTextSchema, idSchema, timestampSchema } from "@doodhbahi/domain/schemas/fields";
+import { createTextSchema } from "@doodhbahi/domain/schemas/fields";
 import { z } from "zod";
 import { requireRecord } from "../../http/errors.js";
 import { buildPage, createPageSchema } from "../../http/pagination.js";
@@ -6,7 +6,7 @@ import { parseIdParam, parseInput } from "../../http/validation.js";
 import * as queries from "./queries.js";
 import { renderNotification } from "./render.js";
 
-const listQuerySchema = createPageSchema([timestampSchema, idSchema]);
+const listQuerySchema = createPageSchema([z.int()]);
 const readSchema = z.object({ read: z.boolean() });
 const pushTokenSchema = z.object({ token: createTextSchema(2000) });
 
@@ -14,8 +14,11 @@ export function addNotificationRoutes(router, { pool, gateways }) {
   router.get("/notifications", async (request, response) => {
     const query = parseInput(listQuerySchema, request.query);
     const rows = await queries.selectNotifications(pool, request.scope, query);
-    const notifications = rows.map((row) => renderNotification(row, request.scope));
-    response.json(buildPage(notifications, query.limit, ({ created_at, id }) => [created_at, id]));
+    const page = buildPage(rows, query.limit, (row) => [Number(row.sequence_number)]);
+    response.json({
+      ...page,
+      items: page.items.map((row) => renderNotification(row, request.scope)),
+    });
   });
 
   router.get("/notifications/unread-count", async (request, response) => {

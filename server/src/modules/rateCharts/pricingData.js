@@ -4,10 +4,13 @@ import { getSitePath } from "@doodhbahi/domain/siteTree";
 import { attachCells } from "./cells.js";
 import { selectSitesAndCharts } from "./queries.js";
 
-/** Loads the sites and charts that price milk at `siteIds`, and also the charts `chartIds`. */
-export async function loadPricingData(db, scope, siteIds, chartIds = []) {
-  const { sites, charts } = await selectSitesAndCharts(db, scope, siteIds, chartIds);
+export function createPricingData(db, scope, { sites, charts }) {
   return { db, scope, sitesById: indexById(sites), charts };
+}
+
+/** Loads the sites and charts that price milk at `siteIds`. */
+export async function loadPricingData(db, scope, siteIds) {
+  return createPricingData(db, scope, await selectSitesAndCharts(db, scope, siteIds));
 }
 
 export function findChartInForce({ charts, sitesById }, { site_id, milk_type, date }) {

@@ -56,28 +56,26 @@ export async function selectRateCharts(db, scope, { limit, cursor = [] }) {
 }
 
 /**
- * Returns `{ sites, charts }`: `siteIds` with all their ancestors, the live charts that can apply to
- * those, and the charts `chartIds` even if archived.
+ * Selects one row for the organisation $1: `sites` holds the site ids $2 with all their ancestors,
+ * and `charts` the live charts that can apply to those.
  */
-export async function selectSitesAndCharts(db, scope, siteIds, chartIds) {
-  const { rows } = await db.query({
-    name: "selectSitesAndCharts",
-    text: `WITH RECURSIVE tree AS (
-             SELECT id, parent_id, active, last_synced_at FROM sites WHERE org_id = $1 AND id = ANY($2)
-             UNION
-             SELECT s.id, s.parent_id, s.active, s.last_synced_at
-             FROM sites s JOIN tree ON s.org_id = $1 AND s.id = tree.parent_id
-           ), charts AS (
-             SELECT id, milk_type, effective_from, min_fat::text, min_snf::text, max_water_pct::text,
-                    site_id, created_at, archived_at
-             FROM rate_charts
-             WHERE org_id = $1 AND (id = ANY($3) OR archived_at IS NULL
-                                    AND (site_id IS NULL OR site_id IN (SELECT id FROM tree)))
-           )
-           SELECT to_json(ARRAY(SELECT tree FROM tree)) AS sites,
-                  to_json(ARRAY(SELECT charts FROM charts)) AS charts`,
-    values: [scope.orgId, siteIds, chartIds],
-  });
+export const SELECT_SITES_AND_CHARTS = `
+  WITH RECURSIVE tree AS (
+    SELECT id, parent_id, active, last_synced_at FROM sites WHERE org_id = $1 AND id = ANY($2)
+    UNION
+    SELECT s.id, s.parent_id, s.active, s.last_synced_at
+    FROM sites s JOIN tree ON s.org_id = $1 AND s.id = tree.parent_id
+  ), charts AS (
+    SELECT id, milk_type, effective_from, min_fat::text, min_snf::text, max_water_pct::text, site_id,
+           created_at
+    FROM rate_charts
+    WHERE org_id = $1 AND archived_at IS NULL AND (site_id IS NULL OR site_id IN (SELECT id FROM tree))
+  )
+  SELECT to_json(ARRAY(SELECT tree FROM tree)) AS sites,
+         to_json(ARRAY(SELECT charts FROM charts)) AS charts`;
+
+export async function selectSitesAndCharts(db, scope, siteIds) {
+  const { rows } = await db.query(SELECT_SITES_AND_CHARTS, [scope.orgId, siteIds]);
   return rows[0];
 }
 
