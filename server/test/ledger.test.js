@@ -63,6 +63,15 @@ describe("recording a ledger entry", () => {
     assert.deepEqual(await readRefusal(request), [409, "id_conflict"]);
   });
 
+  test("refuses a stored id with another amount", async () => {
+    const { admin, farmer } = await createDairy(server);
+    const { id } = await createLedgerEntry(admin, farmer, { amount: "1500" });
+
+    const request = admin.post("/ledger-entries", buildLedgerEntry(farmer, { id, amount: "150" }));
+
+    assert.deepEqual(await readRefusal(request), [409, "id_conflict"]);
+  });
+
   test("limits an operator to advances and feed", async () => {
     const { operator, farmer } = await createDairyWithOperator(server);
 

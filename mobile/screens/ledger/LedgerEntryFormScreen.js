@@ -48,12 +48,23 @@ function LedgerEntryForm({ entry, farmerId, ...screenProps }) {
   );
   const isDebt = !isAddition({ kind: useWatch({ control: form.control, name: "kind" }) });
 
-  async function handleSubmit(values) {
-    const saveEntry = entry ? updateEntry : createEntry;
-    await saveEntry({
-      ...values,
-      instalment_amount: isDebt ? values.instalment_amount : null,
-    }).unwrap();
+  async function saveNewEntry(values) {
+    try {
+      await createEntry(values).unwrap();
+    } catch (error) {
+      if (error.code !== "id_conflict") throw error;
+      // An earlier attempt was stored without a reply, and the form has changed since.
+      await updateEntry(values).unwrap();
+    }
+  }
+
+  async function handleSubmit(formValues) {
+    const values = {
+      ...formValues,
+      instalment_amount: isDebt ? formValues.instalment_amount : null,
+    };
+    if (entry) await updateEntry(values).unwrap();
+    else await saveNewEntry(values);
     navigation.goBack();
   }
 

@@ -53,6 +53,23 @@ test("an advance typed as 1,500 is 1,500.00", async () => {
   expect(await screen.findByText("+₹1,500.00")).toBeOnTheScreen();
 });
 
+test("an advance that is corrected after a lost reply is stored once, as corrected", async () => {
+  const { admin } = await createDairy(server);
+  const { proxy } = await openApp(admin);
+  await press("More", "Farmers", "1 · Test Farmer", "Passbook", "Add an entry");
+  await fillFields({ Amount: "1500" });
+  proxy.getFault = ({ url }) => (url === "/ledger-entries" ? "lost_reply" : "none");
+  await press("Save");
+  await screen.findByText(/connection/);
+
+  proxy.getFault = () => "none";
+  await fillFields({ Amount: "150" });
+  await press("Save");
+
+  await screen.findByText("+₹150.00");
+  expect((await admin.get("/ledger-entries")).body.items).toMatchObject([{ amount: "150.00" }]);
+});
+
 test("offline, Finalise says that a connection is needed", async () => {
   const { setAirplaneMode } = await openDraftCycle();
 

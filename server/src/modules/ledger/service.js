@@ -75,8 +75,8 @@ export function createLedgerEntry({ pool, clock }, scope, values) {
     { farmerId: values.farmer_id },
     async (client, farmer) => {
       const stored = values.id && (await queries.selectLedgerEntry(client, scope, values.id));
-      if (stored && stored.farmer_id !== farmer.id) {
-        throw new ApiError(409, "id_conflict", `id ${values.id} belongs to another farmer`);
+      if (stored && diffFields(stored, values, ["farmer_id", ...AUDITED_FIELDS])) {
+        throw new ApiError(409, "id_conflict", `id ${values.id} is stored with other values`);
       }
       if (stored) return { entry: stored, isReplay: true };
 
