@@ -20,11 +20,11 @@ CREATE TABLE cycles (
   net numeric(16, 2),
   paid_out numeric(16, 2),
   PRIMARY KEY (org_id, id),
+  UNIQUE (org_id, site_id, id),
   FOREIGN KEY (org_id, site_id) REFERENCES sites,
   CONSTRAINT cycles_overlap_exclusion
     EXCLUDE USING gist (org_id WITH =, site_id WITH =, daterange(start, "end", '[]') WITH &&)
 );
-CREATE INDEX cycles_site_index ON cycles (org_id, site_id, start);
 CREATE INDEX cycles_start_index ON cycles (org_id, start, id);
 
 CREATE TABLE receipts (

@@ -37,13 +37,16 @@ CREATE TABLE collections (
   FOREIGN KEY (org_id, farmer_id) REFERENCES farmers,
   FOREIGN KEY (org_id, chart_id) REFERENCES rate_charts,
   FOREIGN KEY (org_id, operator_id) REFERENCES users (org_id, id),
-  FOREIGN KEY (org_id, cycle_id) REFERENCES cycles
+  -- With site_id, deleting a draft cycle checks only that site's collections.
+  FOREIGN KEY (org_id, site_id, cycle_id) REFERENCES cycles (org_id, site_id, id)
 );
 CREATE UNIQUE INDEX collections_one_entry_key ON collections (org_id, farmer_id, date, shift)
   WHERE status IN ('accepted', 'paid') AND NOT is_second_entry;
 CREATE INDEX collections_date_index ON collections (org_id, date, created_at, id);
 CREATE INDEX collections_site_index ON collections (org_id, site_id, date, shift);
 CREATE INDEX collections_farmer_index ON collections (org_id, farmer_id, date);
+-- Serves the foreign key check when a farmer's user is deleted.
+CREATE INDEX collections_operator_index ON collections (operator_id);
 
 -- Covers the rejection report and the history of these two rare statuses.
 CREATE INDEX collections_unaccepted_index ON collections (org_id, status, date)

@@ -26,4 +26,6 @@ CREATE TABLE shift_summaries (
   PRIMARY KEY (org_id, site_id, date, shift, milk_type),
   FOREIGN KEY (org_id, site_id) REFERENCES sites
 );
-CREATE INDEX shift_summaries_date_index ON shift_summaries (org_id, date);
+-- Covers the dashboard.
+CREATE INDEX shift_summaries_date_index ON shift_summaries (org_id, date)
+  INCLUDE (millilitres, fat_weight, snf_weight, rejected_count, unpaid_paise);

@@ -81,6 +81,18 @@ test("refuses the id of another sender's message", async () => {
   assert.deepEqual([status, body.error.code], [409, "id_conflict"]);
 });
 
+test("refuses a stored id with another body", async () => {
+  const { operator, thread } = await createThreadWith();
+  const { id } = await sendMessage(operator, thread, "Feed has arrived");
+
+  const { status, body } = await operator.post("/messages", {
+    ...buildMessage(thread, "No feed"),
+    id,
+  });
+
+  assert.deepEqual([status, body.error.code], [409, "id_conflict"]);
+});
+
 test("refuses one of two concurrent uses of an id in different threads", async () => {
   const { admin, operator, thread } = await createThreadWith();
   const otherThread = await openThread(operator, { user_id: admin.user.id });

@@ -6,6 +6,7 @@ import {
   requireRecord,
 } from "../../http/errors.js";
 import { assertRole } from "../../http/scope.js";
+import { diffFields } from "../audit/diff.js";
 import { getFarmerInScope } from "../farmers/access.js";
 import { insertNotifications, markNotificationsRead } from "../notifications/queries.js";
 import { selectAdminIds, selectOperatorIds } from "../notifications/recipients.js";
@@ -85,7 +86,8 @@ export function sendMessage({ pool, clock }, scope, values) {
     await queries.lockThread(client, scope, values.thread_id);
     const thread = await getThread(client, scope, values.thread_id);
     const stored = await queries.selectMessage(client, scope, values.id);
-    if (stored && (stored.thread_id !== thread.id || stored.sender_id !== scope.userId))
+    const sent = { ...values, sender_id: scope.userId };
+    if (stored && diffFields(stored, sent, ["thread_id", "sender_id", "body"]))
       throw createConflictError();
     if (stored) return { message: stored, isReplay: true };
 

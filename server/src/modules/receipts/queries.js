@@ -23,7 +23,8 @@ const FILTER_CONDITION = `
   AND ($5::uuid IS NULL OR t.batch_id = $5)
   AND ($6::date IS NULL OR c."end" >= $6) AND ($7::date IS NULL OR c.start <= $7)
   AND ($8::text IS NULL OR strpos(lower(r.farmer_name), lower($8)) > 0
-       OR lower(r.number) = lower($8) OR f.code_key = $9)`;
+       OR lower(r.number) = lower($8)
+       OR r.farmer_id IN (SELECT id FROM farmers WHERE org_id = $1 AND code_key = $9))`;
 
 function listFilterValues(
   scope,
