@@ -28,11 +28,15 @@ function convertToApiError(error) {
   return null;
 }
 
-/** Returns `{ error }` for the refusal of one item of a batch, and rethrows any other failure. */
-export function convertToRefusal(error) {
-  const apiError = convertToApiError(error);
-  if (!apiError) throw error;
-  return { error: apiError };
+/** Returns the result of `processItem()`, or `{ error }` if it refuses that item of a batch. */
+export function catchRefusal(processItem) {
+  try {
+    return processItem();
+  } catch (error) {
+    const apiError = convertToApiError(error);
+    if (!apiError) throw error;
+    return { error: apiError };
+  }
 }
 
 export function handleUnknownRoute(request) {

@@ -12,6 +12,7 @@ import { lockSites } from "../../db/locks.js";
 import { insertAuditEvents } from "../audit/queries.js";
 import { createPricingData } from "../rateCharts/pricingData.js";
 import { buildAuditEvent, buildNotification, isAudited } from "./events.js";
+import { loadChartsById } from "./pricing.js";
 import * as queries from "./queries.js";
 
 function storeCollection(state, collection) {
@@ -37,13 +38,16 @@ export async function loadBatchState(client, scope, clock, operations) {
   const lockedSiteIds = await lockSites(client, scope, listDistinct(keys, "site_id"));
   const inputs = await queries.selectBatchInputs(client, scope, lockedSiteIds, keys);
   const collections = await queries.selectCollectionsById(client, scope, inputs.related_ids);
+  const pricingData = createPricingData(client, scope, inputs);
+  const earlierChartIds = listDistinct([...operations, ...collections], "chart_id");
   const state = {
     client,
     scope,
     now: clock.now().toISOString(),
     latestDate: getLatestDate(clock, scope.timeZone),
     farmersById: indexById(inputs.farmers),
-    pricingData: createPricingData(client, scope, inputs),
+    pricingData,
+    chartsById: await loadChartsById(pricingData, keys, earlierChartIds),
     appliedOperationIds: new Set(
       await queries.selectAppliedOperationIds(
         client,

@@ -56,7 +56,7 @@ function getDeliveringFarmer(state, operation) {
   return farmer;
 }
 
-async function buildNewCollection(state, operation) {
+function buildNewCollection(state, operation) {
   const farmer = getDeliveringFarmer(state, operation);
   assertDateNotAfter(operation.date, state.latestDate);
   const collection = {
@@ -84,7 +84,7 @@ async function buildNewCollection(state, operation) {
   };
   Object.assign(
     collection,
-    await calculatePrice(state.pricingData, collection, {
+    calculatePrice(state, collection, {
       earlierChartId: operation.chart_id,
       isEarlierChartAllowed: operation.is_override,
     }),
@@ -93,7 +93,7 @@ async function buildNewCollection(state, operation) {
   return collection;
 }
 
-async function buildUpdatedCollection(state, stored, operation) {
+function buildUpdatedCollection(state, stored, operation) {
   const collection = {
     ...mergeUpdate(stored, operation),
     edit_count: stored.edit_count + 1,
@@ -105,7 +105,7 @@ async function buildUpdatedCollection(state, stored, operation) {
   );
   Object.assign(
     collection,
-    await calculatePrice(state.pricingData, collection, {
+    calculatePrice(state, collection, {
       earlierChartId: stored.chart_id,
       isEarlierChartAllowed:
         operation.is_override || (stored.status === "accepted" && isQualityUnchanged),
@@ -117,7 +117,7 @@ async function buildUpdatedCollection(state, stored, operation) {
 }
 
 /** Returns `stored` after the update or void `operation`. */
-export async function buildCorrectedCollection(state, stored, operation) {
+export function buildCorrectedCollection(state, stored, operation) {
   if (operation.operation === "void") return { ...stored, status: "voided" };
   return buildUpdatedCollection(state, stored, operation);
 }
@@ -127,7 +127,7 @@ export function createCorrectionError(errorCode, collectionId) {
   return new ApiError(status, errorCode, `collection ${collectionId} ${message}`);
 }
 
-async function applyCreation(state, operation) {
+function applyCreation(state, operation) {
   const stored = state.collectionsById.get(operation.id);
   if (stored) {
     assertSiteAccess(state.scope, stored.site_id);
@@ -140,10 +140,10 @@ async function applyCreation(state, operation) {
     }
     return { collection: stored, isReplay: true };
   }
-  return { collection: await buildNewCollection(state, operation), isReplay: false };
+  return { collection: buildNewCollection(state, operation), isReplay: false };
 }
 
-async function applyCorrection(state, operation) {
+function applyCorrection(state, operation) {
   const { scope, now } = state;
   const stored = requireRecordInScope(
     scope,
@@ -160,15 +160,15 @@ async function applyCorrection(state, operation) {
     resolveTimestamp(operation.performed_at, now),
   );
   if (errorCode) throw createCorrectionError(errorCode, stored.id);
-  return { collection: await buildCorrectedCollection(state, stored, operation), isReplay: false };
+  return { collection: buildCorrectedCollection(state, stored, operation), isReplay: false };
 }
 
 /** Applies `operation` to the batch `state`. A refusal throws and leaves `state` unchanged. */
-export async function applyOperation(state, operation) {
+export function applyOperation(state, operation) {
   if (operation.is_override) assertRole(state.scope, "admin");
   const result = isCorrection(operation)
-    ? await applyCorrection(state, operation)
-    : await applyCreation(state, operation);
+    ? applyCorrection(state, operation)
+    : applyCreation(state, operation);
   if (!result.isReplay) recordChange(state, operation, result.collection);
   return result;
 }

@@ -1,14 +1,32 @@
+import { MILK_TYPES } from "@doodhbahi/domain/constants";
 import { findAcceptedPrice, priceCollection } from "@doodhbahi/domain/pricing";
 import { ApiError, requireRecord } from "../../http/errors.js";
 import { attachCells } from "../rateCharts/cells.js";
-import { loadChartInForce } from "../rateCharts/pricingData.js";
+import { findChartInForce } from "../rateCharts/pricingData.js";
 import { selectRateChart } from "../rateCharts/queries.js";
 
-/** Unlike `charts`, which are live, the chart `chartId` may be archived. */
-async function loadChart({ db, scope, charts }, chartId) {
-  const chart =
-    charts.find(({ id }) => id === chartId) ?? (await selectRateChart(db, scope, chartId));
-  return attachCells(db, scope, requireRecord(chart, "rate chart", chartId));
+function listChartIdsInForce(pricingData, keys) {
+  const keysBySiteDate = new Map(keys.map((key) => [`${key.site_id}/${key.date}`, key]));
+  return [...keysBySiteDate.values()].flatMap(({ site_id, date }) =>
+    MILK_TYPES.flatMap(
+      (milk_type) => findChartInForce(pricingData, { site_id, milk_type, date })?.id ?? [],
+    ),
+  );
+}
+
+/**
+ * Returns a Map of charts with their cells: those in force at the site and date of each of `keys`,
+ * and those of `earlierChartIds` that exist, even if archived.
+ */
+export async function loadChartsById(pricingData, keys, earlierChartIds) {
+  const { db, scope, charts } = pricingData;
+  const chartsById = new Map();
+  for (const chartId of new Set([...listChartIdsInForce(pricingData, keys), ...earlierChartIds])) {
+    const chart =
+      charts.find(({ id }) => id === chartId) ?? (await selectRateChart(db, scope, chartId));
+    if (chart) chartsById.set(chartId, await attachCells(db, scope, chart));
+  }
+  return chartsById;
 }
 
 /**
@@ -16,19 +34,19 @@ async function loadChart({ db, scope, charts }, chartId) {
  * already in the tank, so if the chart in force does not accept it, it is never silently rejected:
  * the earlier chart prices it if `isEarlierChartAllowed`, and otherwise it is refused.
  */
-export async function calculatePrice(
-  pricingData,
+export function calculatePrice(
+  { pricingData, chartsById },
   collection,
   { earlierChartId, isEarlierChartAllowed },
 ) {
+  const earlierChart =
+    earlierChartId && requireRecord(chartsById.get(earlierChartId), "rate chart", earlierChartId);
   // A collection on a receipt is never repriced, so its corrections use the receipt's chart.
-  if (collection.cycle_id && earlierChartId)
-    return priceCollection(collection, await loadChart(pricingData, earlierChartId));
+  if (collection.cycle_id && earlierChart) return priceCollection(collection, earlierChart);
 
-  const chart = await loadChartInForce(pricingData, collection);
-  if (!earlierChartId || earlierChartId === chart?.id) return priceCollection(collection, chart);
+  const chart = chartsById.get(findChartInForce(pricingData, collection)?.id);
+  if (!earlierChart || earlierChart === chart) return priceCollection(collection, chart);
 
-  const earlierChart = await loadChart(pricingData, earlierChartId);
   const earlierPrice =
     !findAcceptedPrice(collection, chart) && findAcceptedPrice(collection, earlierChart);
   if (!earlierPrice) return priceCollection(collection, chart);

@@ -2,7 +2,7 @@ import { listDistinct } from "@doodhbahi/domain/records";
 import { operationSchema } from "@doodhbahi/domain/schemas/collections";
 import { z } from "zod";
 import { runInTransaction } from "../../db/transaction.js";
-import { convertToRefusal } from "../../http/errorHandler.js";
+import { catchRefusal } from "../../http/errorHandler.js";
 import { parseInput } from "../../http/validation.js";
 import { updateLastSync } from "../sync/queries.js";
 import { loadBatchState, saveBatchState } from "./batchState.js";
@@ -29,7 +29,10 @@ function runBatchTransaction({ pool, clock }, scope, operations) {
     const state = await loadBatchState(client, scope, clock, operations);
     const results = new Map();
     for (const operation of operations) {
-      results.set(operation, await applyOperation(state, operation).catch(convertToRefusal));
+      results.set(
+        operation,
+        catchRefusal(() => applyOperation(state, operation)),
+      );
     }
     await saveBatchState(state);
     await updateLastSync(client, scope, listSitesToMarkSynced(state), state.now);
@@ -56,11 +59,7 @@ export async function applySingleOperation(context, scope, operation) {
 }
 
 function parseItem(item) {
-  try {
-    return { operation: parseInput(compiledOperationSchema, item) };
-  } catch (error) {
-    return convertToRefusal(error);
-  }
+  return catchRefusal(() => ({ operation: parseInput(compiledOperationSchema, item) }));
 }
 
 /** Validates and applies `items` in order. A refused item does not affect the others. */

@@ -6,7 +6,7 @@ import { indexById } from "@doodhbahi/domain/records";
 import { setImmediate } from "node:timers/promises";
 import { getToday } from "../../clock.js";
 import { runWithLockedSite } from "../../db/locks.js";
-import { convertToRefusal } from "../../http/errorHandler.js";
+import { catchRefusal } from "../../http/errorHandler.js";
 import { insertFarmers, selectSiteFarmers } from "../farmers/queries.js";
 import { buildFarmerRow, mapDuplicateFarmerCode } from "../farmers/service.js";
 import { recordLedgerEntries } from "../ledger/service.js";
@@ -20,12 +20,10 @@ const ROWS_PER_EVENT_LOOP_TURN = 500;
 function validateRow(config, scope, row, roundedAccounts) {
   const { farmer, errors } = parseFarmerRow(row, roundedAccounts);
   if (!farmer) return { errors };
-  try {
-    return { farmer: buildFarmerRow(config, scope, farmer), errors };
-  } catch (error) {
-    const { fields, message } = convertToRefusal(error).error;
-    return { errors: Object.entries(fields).map(([field, code]) => ({ field, code, message })) };
-  }
+  const result = catchRefusal(() => ({ farmer: buildFarmerRow(config, scope, farmer), errors }));
+  if (!result.error) return result;
+  const { fields, message } = result.error;
+  return { errors: Object.entries(fields).map(([field, code]) => ({ field, code, message })) };
 }
 
 async function validateRows(config, scope, site_id, rows) {

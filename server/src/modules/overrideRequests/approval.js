@@ -34,7 +34,7 @@ export async function applyApprovedRequest(client, scope, clock, request, { reso
   const state = await loadBatchState(client, scope, clock, operations);
 
   const earlierIds = listAcceptedIds(state, request);
-  for (const operation of operations) await applyApprovedOperation(state, operation);
+  for (const operation of operations) applyApprovedOperation(state, operation);
 
   // `resolution` applies only if the request added milk, so that nothing is replaced by nothing.
   const isDuplicate =
@@ -48,7 +48,7 @@ export async function applyApprovedRequest(client, scope, clock, request, { reso
   }
   if (isDuplicate && resolution === "replace") {
     for (const id of earlierIds)
-      await applyApprovedOperation(state, { operation: "void", id, reason: note ?? request.note });
+      applyApprovedOperation(state, { operation: "void", id, reason: note ?? request.note });
   }
 
   await saveBatchState(state);

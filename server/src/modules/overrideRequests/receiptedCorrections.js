@@ -18,12 +18,12 @@ const CORRECTED_FIELDS = [
 ];
 
 /** Applies the update or void `operation` on top of the earlier corrections of `stored`. */
-export async function correctReceiptedCollection(state, stored, operation) {
+export function correctReceiptedCollection(state, stored, operation) {
   if (state.appliedOperationIds.has(operation.operation_id)) return;
   const current = mergeCorrectedValues(stored);
   if (current.status === "voided") throw createCorrectionError("collection_voided", stored.id);
 
-  const corrected = await buildCorrectedCollection(state, current, operation);
+  const corrected = buildCorrectedCollection(state, current, operation);
   recordChange(state, operation, {
     ...stored,
     corrected_values: Object.fromEntries(

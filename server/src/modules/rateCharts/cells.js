@@ -16,5 +16,5 @@ export async function attachCells(db, scope, chart) {
     cells = await selectRateCells(db, scope, chart.id);
     cellsByChartId.set(chart.id, cells);
   }
-  return { cells, ...chart };
+  return { ...chart, cells };
 }
