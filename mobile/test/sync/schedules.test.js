@@ -14,7 +14,7 @@ import {
 } from "../support/phone";
 import { createOperatorPhone, enqueueCollection } from "../support/queue";
 
-const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 25);
+const SCHEDULE_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 25);
 const STORAGE_WRITE_METHODS = ["setItem", "setEntries", "removeItems"];
 
 const stepArbitrary = fc.oneof(
