@@ -29,7 +29,14 @@ export function createDriver(page, language) {
     page,
     findControl,
     async press(...keys) {
-      for (const key of keys) await findControl(key).click();
+      for (const key of keys) {
+        await findControl(key).click();
+        // A sheet is hidden until its fade-in starts, and findControl would match what is behind it.
+        await page
+          .locator("[role=dialog]")
+          .filter({ visible: false })
+          .waitFor({ state: "detached" });
+      }
     },
     fill: (key, text) =>
       page.getByLabel(resolveLabel(key)).filter({ visible: true }).last().fill(text),

@@ -3,9 +3,11 @@ import { getWallClock } from "./dates.js";
 /** Returns display formatters. Rupee amounts use Indian digit grouping in every language. */
 export function createFormatters({ language, currency, utcOffsetMinutes = 0 }) {
   const locale = currency === "INR" ? `${language}-IN` : language;
+  // The currency pattern of mr-IN groups by thousands. This locale has the same digits, in lakhs.
+  const numberLocale = locale === "mr-IN" ? "hi-IN-u-nu-deva" : locale;
 
   function createNumberFormatter(options) {
-    const formatter = new Intl.NumberFormat(locale, options);
+    const formatter = new Intl.NumberFormat(numberLocale, options);
     return (value) =>
       value === null || value === undefined ? "–" : formatter.format(Number(value));
   }
