@@ -2,7 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAccount } from "../hooks/useAccount";
 import { useLocale } from "../hooks/useLocale";
-import { describeFarmer, joinLines } from "../utils/labels";
+import { describeFarmer, joinLines, joinParts } from "../utils/labels";
 import ListRow from "./ListRow";
 
 const COLLECTION_TINTS = {
@@ -30,16 +30,24 @@ export function getPayoutState({ net, payout_status, payout_batch_id }) {
   return payout_status === "pending" && payout_batch_id ? "in_batch" : payout_status;
 }
 
+/** Farmer codes repeat between sites, so a row names its site unless the operator has only one. */
+function describeSite({ role, site_ids }, { site_name }) {
+  return role === "operator" && site_ids.length === 1 ? null : site_name;
+}
+
 /** With `isOneFarmer`, as for a farmer's own account, the title is the shift and not the farmer. */
 export function CollectionRow({ collection, isOneFarmer, ...props }) {
   const navigation = useNavigation();
-  const { isFarmer } = useAccount();
+  const { user, isFarmer } = useAccount();
   const { t, formatMilk, formatMoney, formatShift } = useLocale();
   const namesFarmer = !isOneFarmer && !isFarmer;
   return (
     <ListRow
       title={namesFarmer ? describeFarmer(collection) : formatShift(collection)}
-      detail={joinLines(namesFarmer && formatShift(collection), formatMilk(collection))}
+      detail={joinLines(
+        namesFarmer && joinParts(formatShift(collection), describeSite(user, collection)),
+        formatMilk(collection),
+      )}
       value={formatMoney(collection.amount)}
       pill={getCollectionPill(t, collection)}
       onPress={() =>
@@ -55,14 +63,17 @@ export function CollectionRow({ collection, isOneFarmer, ...props }) {
 
 export function ReceiptRow({ receipt }) {
   const navigation = useNavigation();
-  const { isFarmer } = useAccount();
+  const { user, isFarmer } = useAccount();
   const { t, formatDateRange, formatLitres, formatMoney } = useLocale();
   const window = formatDateRange(receipt.start, receipt.end);
   const payoutState = getPayoutState(receipt);
   return (
     <ListRow
       title={isFarmer ? window : describeFarmer(receipt)}
-      detail={joinLines(!isFarmer && window, formatLitres(receipt.litres))}
+      detail={joinLines(
+        !isFarmer && window,
+        joinParts(formatLitres(receipt.litres), !isFarmer && describeSite(user, receipt)),
+      )}
       value={formatMoney(receipt.net)}
       pill={{ label: t(`payoutStates.${payoutState}`), tint: PAYOUT_TINTS[payoutState] }}
       onPress={() => navigation.push("Receipt", { id: receipt.id })}

@@ -13,12 +13,12 @@ export function isFormulaError(cell) {
   return /^#([A-Z/0]+[!?]|N\/A)$/.test(cell);
 }
 
-export function removeCurrencySymbol(cell) {
+function removeCurrencySymbol(cell) {
   return cell.replace(/^(₹|rs\.?|inr|रु\.?)\s*|\s*(₹|\/-)$/gi, "");
 }
 
 /** Turns a spreadsheet's 3.50000000000001 into 3.5, and returns any other `cell` unchanged. */
-export function removeFloatNoise(cell) {
+function removeFloatNoise(cell) {
   const value = /[.,]\d{7}/.test(cell) ? parseDecimal(cell) : null;
   return value === null ? cell : Big(value).round(SIGNIFICANT_DECIMAL_COUNT).toFixed();
 }

@@ -6,7 +6,7 @@ export function describeCheck(code, message, path) {
   return { params: { code }, message, ...(path && { path }) };
 }
 
-export function isBlank(value) {
+function isBlank(value) {
   return value === null || (typeof value === "string" && value.trim() === "");
 }
 

@@ -3,7 +3,7 @@ import { SHIFTS, SITE_TYPES } from "../constants.js";
 import { countDays } from "../dates.js";
 import { dateSchema, describeCheck, idSchema } from "./fields.js";
 
-export const MAX_REPORT_DAYS = 400;
+const MAX_REPORT_DAYS = 400;
 
 export const reportFiltersSchema = z
   .object({

@@ -6,7 +6,7 @@ import { Card, ValueRow } from "../../components/layout";
 import ListRow from "../../components/ListRow";
 import { QueryContent } from "../../components/QueryState";
 import { useLocale } from "../../hooks/useLocale";
-import { describeFarmer, describeRejectReason, joinLines } from "../../utils/labels";
+import { describeFarmer, describeRejectReason, joinLines, joinParts } from "../../utils/labels";
 
 function FarmerChanges({ title, farmers }) {
   const { formatMoneyChange } = useLocale();
@@ -16,7 +16,7 @@ function FarmerChanges({ title, farmers }) {
       {farmers.map((farmer) => (
         <ValueRow
           key={farmer.farmer_id}
-          label={describeFarmer(farmer)}
+          label={joinParts(describeFarmer(farmer), farmer.site_name)}
           value={formatMoneyChange(farmer.change)}
         />
       ))}
@@ -61,7 +61,7 @@ function ImpactFigures({ impact }) {
           key={collection.id}
           title={describeFarmer(collection)}
           detail={joinLines(
-            formatShift(collection),
+            joinParts(formatShift(collection), collection.site_name),
             formatMilk(collection),
             describeRejectReason(t, collection.reject_reason) ?? t("errors.no_rate"),
           )}

@@ -5,6 +5,19 @@ import { selectActiveAccount } from "../session";
 import { requestSync } from "./requestSync";
 import { operationQueued, operationsRemoved, selectFailedOperations } from "./syncQueue";
 
+const CREATION_FIELDS = [
+  "id",
+  "site_id",
+  "farmer_id",
+  "date",
+  "shift",
+  "milk_type",
+  "source",
+  "chart_id",
+  "created_at",
+  "is_override",
+];
+
 function pickMeasurements({
   litres,
   fat = null,
@@ -17,31 +30,8 @@ function pickMeasurements({
 }
 
 function buildCreation(collection) {
-  const {
-    id,
-    site_id,
-    farmer_id,
-    date,
-    shift,
-    milk_type,
-    source,
-    chart_id,
-    created_at,
-    is_override,
-  } = collection;
-  return {
-    id,
-    site_id,
-    farmer_id,
-    date,
-    shift,
-    milk_type,
-    source,
-    chart_id,
-    created_at,
-    is_override,
-    ...pickMeasurements(collection),
-  };
+  const entries = CREATION_FIELDS.map((field) => [field, collection[field]]);
+  return { ...Object.fromEntries(entries), ...pickMeasurements(collection) };
 }
 
 function buildCorrection(operation, { id }, reason) {

@@ -28,6 +28,12 @@ test("a card opens its report with the dashboard's filters", async () => {
   expect(await screen.findAllByText("₹168.00")).toHaveLength(2);
 });
 
+test("a recent entry names its site", async () => {
+  await openProcessorApp();
+
+  expect(await screen.findByText(/Evening · Rampur/)).toBeOnTheScreen();
+});
+
 test("a report drills down from site to farmer to entries", async () => {
   await openProcessorApp();
 

@@ -24,7 +24,7 @@ export function sumPayments(items) {
 }
 
 /** Returns the dates whose unpaid collections `cycle` (`{ site_id, start, end }`) pays. */
-export async function listPayableDates(db, scope, cycle) {
+async function listPayableDates(db, scope, cycle) {
   const siteCycles = [cycle, ...(await selectSiteCycles(db, scope, cycle.site_id))];
   const candidateDates = await selectCandidateDates(db, scope, cycle);
   return candidateDates.filter((date) => isPayableDate(date, cycle, siteCycles));

@@ -23,8 +23,10 @@ export async function selectDistinctQualities(db, scope, filters) {
 function buildNamedRows(rowsSql, orderSql) {
   return `(
     SELECT coalesce(json_agg(named ORDER BY ${orderSql}), '[]') FROM (
-      SELECT listed.*, f.code AS farmer_code, f.name AS farmer_name
-      FROM (${rowsSql}) listed JOIN farmers f ON f.org_id = $1 AND f.id = listed.farmer_id
+      SELECT listed.*, f.code AS farmer_code, f.name AS farmer_name, s.name AS site_name
+      FROM (${rowsSql}) listed
+      JOIN farmers f ON f.org_id = $1 AND f.id = listed.farmer_id
+      JOIN sites s ON s.org_id = $1 AND s.id = f.site_id
     ) named)`;
 }
 
