@@ -2,7 +2,7 @@ import { useGetChartImpactQuery } from "../../api/rateCharts";
 import Banner from "../../components/Banner";
 import { BalanceCard } from "../../components/cards";
 import EmptyState from "../../components/EmptyState";
-import { Card, ValueRow } from "../../components/layout";
+import { Card, SectionTitle, ValueRow } from "../../components/layout";
 import ListRow from "../../components/ListRow";
 import { QueryContent } from "../../components/QueryState";
 import { useLocale } from "../../hooks/useLocale";
@@ -12,15 +12,17 @@ function FarmerChanges({ title, farmers }) {
   const { formatMoneyChange } = useLocale();
   if (farmers.length === 0) return null;
   return (
-    <Card title={title}>
+    <>
+      <SectionTitle title={title} />
       {farmers.map((farmer) => (
-        <ValueRow
+        <ListRow
           key={farmer.farmer_id}
-          label={joinParts(describeFarmer(farmer), farmer.site_name)}
+          title={describeFarmer(farmer)}
+          detail={farmer.site_name}
           value={formatMoneyChange(farmer.change)}
         />
       ))}
-    </Card>
+    </>
   );
 }
 
