@@ -17,13 +17,16 @@ async function saveCollectionForOpenApp(notificationOptions) {
   const { admin, farmer } = await createDairy(server);
   const phone = await createPhone(await createFarmerClient(admin, farmer));
   const notifications = Object.assign(phone.adapters.notifications, notificationOptions);
+  const getStoredValue = (name) =>
+    phone.adapters.storage.values.get(`inbox/${farmer.user_id}/${name}`);
   renderApp(phone);
-  await waitFor(() =>
-    expect(phone.adapters.storage.values.has(`inbox/${farmer.user_id}/isPushActive`)).toBe(true),
-  );
+  await waitFor(() => expect(getStoredValue("isPushActive")).toBeDefined());
+  const previousSeenIds = getStoredValue("seenIds");
 
   await createCollection(admin, farmer);
   await returnToApp();
+  // The poll and the unread count are separate requests, which finish in either order.
+  await waitFor(() => expect(getStoredValue("seenIds")).not.toBe(previousSeenIds));
   await waitFor(() =>
     expect(screen.getByLabelText("Notifications")).toHaveAccessibilityValue({ text: "2" }),
   );
