@@ -1,3 +1,4 @@
+import { createSecretKey } from "node:crypto";
 import express from "express";
 import { isSupportedCountry } from "libphonenumber-js/max";
 import { z } from "zod";
@@ -69,7 +70,8 @@ export function readConfig(environment) {
   if (error) throw new Error(error.issues.map(describeIssue).join("; "));
   return {
     databaseUrl: data.DATABASE_URL,
-    tokenSecret: data.TOKEN_SECRET,
+    // Given a string, jsonwebtoken first tries to parse it as a public key, which is slow.
+    tokenKey: createSecretKey(data.TOKEN_SECRET, "utf8"),
     encryptionKeys: data.ENCRYPTION_KEYS,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,

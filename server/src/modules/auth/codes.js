@@ -9,7 +9,7 @@ const CODE_LIFETIME_MS = 5 * 60 * 1000;
 const MAX_WRONG_ATTEMPTS = 5;
 
 function calculateCodeHmac(config, destination, code) {
-  return createHmac("sha256", config.tokenSecret).update(`${destination}:${code}`).digest("base64");
+  return createHmac("sha256", config.tokenKey).update(`${destination}:${code}`).digest("base64");
 }
 
 /** Stores and returns a new code. With `userId`, the code opens only that account. */

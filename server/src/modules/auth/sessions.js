@@ -1,4 +1,3 @@
-import { createSecretKey } from "node:crypto";
 import jwt from "jsonwebtoken";
 import { selectDescendantSiteIds } from "../sites/queries.js";
 import { insertSession, selectSessionScope, updateSessionLastUse } from "./queries.js";
@@ -6,23 +5,18 @@ import { insertSession, selectSessionScope, updateSessionLastUse } from "./queri
 export const SESSION_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 const LAST_USE_RESOLUTION_MS = 60 * 1000;
 
-// Given a string, jsonwebtoken first tries to parse it as a public key, which is slow.
-function getTokenKey(config) {
-  return createSecretKey(config.tokenSecret, "utf8");
-}
-
 /** Stores a session for `user` and returns its token. */
 export async function createSessionToken({ pool, config, clock }, user) {
   const sessionId = await insertSession(pool, user.id, clock.now());
   return jwt.sign(
     { sub: user.id, sid: sessionId, org_id: user.org_id, role: user.role },
-    getTokenKey(config),
+    config.tokenKey,
   );
 }
 
 function readSessionId(config, token) {
   try {
-    return jwt.verify(token, getTokenKey(config), { algorithms: ["HS256"] }).sid;
+    return jwt.verify(token, config.tokenKey, { algorithms: ["HS256"] }).sid;
   } catch {
     return null;
   }

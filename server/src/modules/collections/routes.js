@@ -9,13 +9,14 @@ import { requireRole } from "../../http/scope.js";
 import { parseIdParam, parseInput } from "../../http/validation.js";
 import { applyBatch, applySingleOperation } from "./service.js";
 
+const compiledCollectionSchema = z.compile(collectionSchema, { strict: true });
 const batchSchema = z.object({ items: z.array(z.unknown()).max(MAX_BATCH_SIZE) });
 
 export function addCollectionRoutes(router, context) {
   const requireWriter = requireRole("admin", "operator");
 
   router.post("/collections", requireWriter, async (request, response) => {
-    const operation = parseInput(collectionSchema, request.body);
+    const operation = parseInput(compiledCollectionSchema, request.body);
     const { collection, isReplay } = await applySingleOperation(context, request.scope, operation);
     response.status(isReplay ? 200 : 201).json(collection);
   });
