@@ -4,6 +4,7 @@ import { systemClock } from "@doodhbahi/server/src/clock.js";
 import { readConfig } from "@doodhbahi/server/src/config.js";
 import { runMigrations } from "@doodhbahi/server/src/db/migrate.js";
 import { createPool } from "@doodhbahi/server/src/db/pool.js";
+import { startHttpServer } from "@doodhbahi/server/src/http/server.js";
 import { createLogger } from "@doodhbahi/server/src/logger.js";
 import cors from "cors";
 import express from "express";
@@ -41,8 +42,7 @@ export async function startLocalApi({
   // The browser preview has another origin than the API. A phone needs no CORS.
   const app = express().use(cors());
   if (createMiddleware) app.use(createMiddleware(context));
-  const server = app.use(createApp(context)).listen(port, host);
-  await once(server, "listening");
+  const server = await startHttpServer(app.use(createApp(context)), { host, port });
 
   async function close() {
     server.closeAllConnections();
