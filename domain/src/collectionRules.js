@@ -1,5 +1,6 @@
 import { MEASUREMENTS } from "./constants.js";
 import { AUTO_REJECT_REASONS } from "./pricing.js";
+import { pickFields } from "./records.js";
 
 export const MANUAL_REJECT_REASONS = ["sour", "dirty", "bad_smell", "adulterated", "antibiotics"];
 /** The reasons that have translations. Any other `reject_reason` is the operator's own text. */
@@ -49,7 +50,7 @@ export function mergeUpdate(stored, update) {
   const keptRejectReason = isRechecked ? null : stored.reject_reason;
   return {
     ...stored,
-    ...Object.fromEntries(changedFields.map((field) => [field, update[field]])),
+    ...pickFields(update, changedFields),
     reject_reason: update.reject_reason === undefined ? keptRejectReason : update.reject_reason,
     source: changedFields.length > 0 ? "manual" : stored.source,
   };

@@ -13,6 +13,10 @@ export function indexById(records) {
   return new Map(records.map((record) => [record.id, record]));
 }
 
+export function pickFields(record, fields) {
+  return Object.fromEntries(fields.map((field) => [field, record[field]]));
+}
+
 /** Returns the distinct values of `field`, without null and undefined. */
 export function listDistinct(records, field) {
   const values = new Set(records.map((record) => record[field]));

@@ -1,4 +1,5 @@
 import { isCorrection } from "@doodhbahi/domain/collectionRules";
+import { pickFields } from "@doodhbahi/domain/records";
 import { v4 as generateUuid } from "uuid";
 import { AppError } from "../../utils/AppError";
 import { selectActiveAccount } from "../session";
@@ -30,8 +31,7 @@ function pickMeasurements({
 }
 
 function buildCreation(collection) {
-  const entries = CREATION_FIELDS.map((field) => [field, collection[field]]);
-  return { ...Object.fromEntries(entries), ...pickMeasurements(collection) };
+  return { ...pickFields(collection, CREATION_FIELDS), ...pickMeasurements(collection) };
 }
 
 function buildCorrection(operation, { id }, reason) {

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { pickFields } from "@doodhbahi/domain/records";
 
 /** Returns `{ old_values, new_values }` of those `fields` that differ, or null if none does. */
 export function diffFields(oldRecord, newRecord, fields) {
@@ -6,7 +7,8 @@ export function diffFields(oldRecord, newRecord, fields) {
     (field) => !isDeepStrictEqual(oldRecord[field] ?? null, newRecord[field] ?? null),
   );
   if (changedFields.length === 0) return null;
-  const pickChanged = (record) =>
-    Object.fromEntries(changedFields.map((field) => [field, record[field]]));
-  return { old_values: pickChanged(oldRecord), new_values: pickChanged(newRecord) };
+  return {
+    old_values: pickFields(oldRecord, changedFields),
+    new_values: pickFields(newRecord, changedFields),
+  };
 }
